@@ -1,40 +1,17 @@
-import { EditorState } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 
-import type { EditorCommand } from '../editor-protocol/commands';
+import { CommandHandler } from './CommandHandler';
 import { postEvent } from './postEvent';
 
-const view = new EditorView({ parent: document.body });
+// With the EditContext API, some Android keyboards crash or lose Select All. CodeMirror reads this switch
+// but does not declare it.
+Object.assign(EditorView, { EDIT_CONTEXT: false });
 
-function handleCommand(command: EditorCommand): void {
-  if (command.type === 'configure') {
-    const { colors, fontFamily, fontSizePx } = command.configuration;
-    document.body.style.cssText = `background:${colors.background};color:${colors.text};font:${fontSizePx}px "${fontFamily}"`;
-  } else if (command.type === 'focusEditor') {
-    view.focus();
-  } else if (command.type === 'loadDocument') {
-    const { loadId } = command;
-    let sequenceNumber = 0;
-    const editListener = EditorView.updateListener.of((update) => {
-      if (!update.docChanged) return;
-      sequenceNumber += 1;
-      postEvent({
-        type: 'edit',
-        loadId,
-        sequenceNumber,
-        changes: update.changes.toJSON(),
-        isReplaceAll: false,
-      });
-    });
-    const extensions = [
-      editListener,
-      EditorView.lineWrapping,
-      EditorView.contentAttributes.of({ 'aria-label': 'Document text' }),
-    ];
-    view.setState(EditorState.create({ doc: command.text, extensions }));
-    postEvent({ type: 'documentLoaded', loadId });
-  }
-}
+const commandHandler = new CommandHandler();
 
-window.addEventListener('message', (event) => handleCommand(JSON.parse(event.data)), { capture: true });
+// iOS dispatches a message on window and Android on document. The capture phase of window sees both.
+window.addEventListener('message', (event) => commandHandler.handleCommand(JSON.parse(event.data)), {
+  capture: true,
+});
+
 postEvent({ type: 'ready' });

@@ -1,0 +1,42 @@
+import type { Extension } from '@codemirror/state';
+import { type EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
+import { debounce } from 'es-toolkit';
+
+import type { EditorPosition } from '../editor-protocol/commands';
+import { createStatePoster } from './createStatePoster';
+import { getLoadId } from './editEvents';
+import { findFirstVisibleOffset } from './scrolling/linePosition';
+
+const POSITION_DELAY_MS = 200;
+
+export function getPosition(view: EditorView): EditorPosition {
+  return { cursorOffset: view.state.selection.main.head, scrollOffset: findFirstVisibleOffset(view) };
+}
+
+export const positionEvents: Extension = ViewPlugin.define(
+  (view) => {
+    const postState = createStatePoster();
+    const schedulePost = debounce(
+      () => postState({ type: 'position', loadId: getLoadId(view.state), position: getPosition(view) }),
+      POSITION_DELAY_MS,
+    );
+    return {
+      schedulePost,
+      update(update: ViewUpdate) {
+        if (update.docChanged || update.selectionSet) schedulePost();
+      },
+      destroy: () => schedulePost.cancel(),
+    };
+  },
+  {
+    eventObservers: {
+      scroll() {
+        this.schedulePost();
+      },
+      // The app blurs the editor before it leaves the screen, where a delayed event would be lost.
+      blur() {
+        this.schedulePost.flush();
+      },
+    },
+  },
+);
