@@ -17,6 +17,8 @@ async function bundleScript(): Promise<string> {
     minify: true,
     write: false,
     target: BROWSER_TARGETS,
+    // Both targets have \p{...}. esbuild counts it as missing until an engine knows the latest Unicode scripts.
+    supported: { 'regexp-unicode-property-escapes': true },
     // esbuild turns a regular expression that a target cannot parse into one that throws at run time.
     logOverride: { 'unsupported-regexp': 'error' },
   });

@@ -194,8 +194,9 @@ export class ScrollController implements PluginValue {
     if (caretTopPx !== null) {
       const isOnPage = caretTopPx > -geometry.lineHeightPx && caretTopPx < window.innerHeight;
       // While the keyboard slides in, the caret can be off the page on its way back to the guide.
-      if (isOnPage || this.animation || this.pendingReason)
+      if (isOnPage || this.animation || this.pendingReason) {
         return { cursor: caret, topPx: caretTopPx, isCaret: true };
+      }
     }
     const cursor = EditorSelection.cursor(findFirstVisibleOffset(view), 1);
     return { cursor, topPx: measureLineTopPx(view, cursor) ?? getTextTopPx(geometry), isCaret: false };
