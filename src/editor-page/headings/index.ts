@@ -1,0 +1,7 @@
+import type { EditorView } from '@codemirror/view';
+import { postEvent } from '../postEvent';
+import { findHeadings } from './findHeadings';
+
+export function postHeadings(view: EditorView): void {
+  postEvent({ type: 'headings', headings: findHeadings(view.state.doc) });
+}
