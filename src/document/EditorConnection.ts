@@ -1,0 +1,154 @@
+import type { DocumentCommand, EditorPosition } from '../editor-protocol/commands';
+import type { ChangeSetJson, EditEvent, EditorEvent } from '../editor-protocol/events';
+import { diffTexts, measureChanges } from './text/changeSets';
+import { type FileText, joinChunks } from './text/fileText';
+import { normalizeLineEndings } from './text/lineEndings';
+
+export interface EditorText {
+  fileText: FileText;
+  isReadOnly: boolean;
+}
+
+export interface EditorDelegate {
+  getEditorText(): EditorText;
+  /** The changes fit the text of getEditorText. */
+  applyEdit(changes: ChangeSetJson, isReplaceAll: boolean): void;
+}
+
+interface PendingReload {
+  loadId: number;
+  /** The last edit received when the reload was sent. */
+  lastSequenceNumber: number;
+  commit: () => void;
+  resolve: (isAccepted: boolean) => void;
+}
+
+/** Shared by all sessions, so that none of them accepts the events of another. */
+let lastLoadId = 0;
+
+/** The app's side of the document protocol: it keeps one editor page and one open document in step. */
+export class EditorConnection {
+  private sendCommand: ((command: DocumentCommand) => void) | null = null;
+  private loadId: number | null = null;
+  private lastSequenceNumber = 0;
+  private pendingReload: PendingReload | null = null;
+
+  constructor(
+    private readonly delegate: EditorDelegate,
+    public position: EditorPosition,
+  ) {}
+
+  connectPage(sendCommand: (command: DocumentCommand) => void): void {
+    // The previous page will never answer.
+    this.finishReload(this.pendingReload?.lastSequenceNumber === this.lastSequenceNumber);
+    this.sendCommand = sendCommand;
+    this.loadText();
+  }
+
+  /** Events that the page has already posted are still accepted. */
+  disconnectPage(): void {
+    this.sendCommand = null;
+  }
+
+  /** Replaces the page's state unconditionally, so the page must have no edit in flight. */
+  loadText(): void {
+    if (!this.sendCommand) return;
+    const { fileText, isReadOnly } = this.delegate.getEditorText();
+    const loadId = ++lastLoadId;
+    this.loadId = loadId;
+    this.lastSequenceNumber = 0;
+    const position = {
+      cursorOffset: Math.min(this.position.cursorOffset, fileText.normalizedLength),
+      scrollOffset: Math.min(this.position.scrollOffset, fileText.normalizedLength),
+    };
+    const text = joinChunks(fileText.chunks);
+    this.sendCommand({ type: 'loadDocument', loadId, text, isReadOnly, position });
+  }
+
+  /**
+   * Offers the page another text. If the page accepts it, commit runs before any edit of that text is
+   * delivered. Resolves to false if the page has an edit that the app had not received, or a reload is pending.
+   */
+  reloadText({ fileText, isReadOnly }: EditorText, commit: () => void): Promise<boolean> {
+    if (this.pendingReload) return Promise.resolve(false);
+    return new Promise((resolve) => {
+      const { lastSequenceNumber } = this;
+      const loadId = ++lastLoadId;
+      this.pendingReload = { loadId, lastSequenceNumber, commit, resolve };
+      if (this.sendCommand) {
+        const text = joinChunks(fileText.chunks);
+        this.sendCommand({ type: 'reloadDocument', loadId, text, isReadOnly, lastSequenceNumber });
+      } else {
+        this.finishReload(true);
+      }
+    });
+  }
+
+  /** Resolves a pending reloadText to false. A late acceptance still commits, since edits can follow it. */
+  stopWaitingForReload(): void {
+    this.pendingReload?.resolve(false);
+  }
+
+  handleEvent(event: EditorEvent): void {
+    switch (event.type) {
+      case 'documentLoaded':
+        if (event.loadId === this.pendingReload?.loadId) this.finishReload(true);
+        break;
+      case 'reloadRefused':
+        this.handleRefusal(event.loadId);
+        break;
+      case 'edit':
+        // An edit of the offered text implies its acceptance, even if documentLoaded was lost.
+        if (event.loadId === this.pendingReload?.loadId) this.finishReload(true);
+        if (event.loadId === this.loadId) this.handleEdit(event);
+        break;
+      case 'fullText':
+        if (event.loadId === this.loadId) this.handleFullText(event.text, event.sequenceNumber);
+        break;
+      case 'position':
+        if (event.loadId === this.loadId) this.position = event.position;
+        break;
+      default:
+        break;
+    }
+  }
+
+  private handleEdit({ sequenceNumber, changes, isReplaceAll }: EditEvent): void {
+    const { fileText, isReadOnly } = this.delegate.getEditorText();
+    if (isReadOnly || sequenceNumber <= this.lastSequenceNumber) return;
+    const isNext = sequenceNumber === this.lastSequenceNumber + 1;
+    if (isNext && measureChanges(changes).textLength === fileText.normalizedLength) {
+      this.lastSequenceNumber = sequenceNumber;
+      this.delegate.applyEdit(changes, isReplaceAll);
+    } else {
+      this.sendCommand?.({ type: 'requestFullText' });
+    }
+  }
+
+  private handleFullText(text: string, sequenceNumber: number): void {
+    const { fileText, isReadOnly } = this.delegate.getEditorText();
+    if (isReadOnly || sequenceNumber <= this.lastSequenceNumber) return;
+    this.lastSequenceNumber = sequenceNumber;
+    const knownText = normalizeLineEndings(joinChunks(fileText.chunks));
+    if (text !== knownText) this.delegate.applyEdit(diffTexts(knownText, text), false);
+  }
+
+  private handleRefusal(loadId: number): void {
+    if (loadId !== this.pendingReload?.loadId) return;
+    const isEditMissing = this.pendingReload.lastSequenceNumber === this.lastSequenceNumber;
+    this.finishReload(false);
+    if (isEditMissing) this.sendCommand?.({ type: 'requestFullText' });
+  }
+
+  private finishReload(isAccepted: boolean): void {
+    const reload = this.pendingReload;
+    if (!reload) return;
+    this.pendingReload = null;
+    if (isAccepted) {
+      this.loadId = reload.loadId;
+      this.lastSequenceNumber = 0;
+      reload.commit();
+    }
+    reload.resolve(isAccepted);
+  }
+}

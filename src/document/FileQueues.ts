@@ -1,0 +1,17 @@
+import { Mutex } from 'async-mutex';
+
+/** One queue for the reads and writes of each file. The queues outlive the sessions that use them. */
+export class FileQueues {
+  private readonly queues = new Map<string, Mutex>();
+
+  getQueue(documentKey: string): Mutex {
+    const queue = this.queues.get(documentKey) ?? new Mutex();
+    this.queues.set(documentKey, queue);
+    return queue;
+  }
+
+  /** Lets a session keep its queue when its file gets another documentKey. */
+  assignQueue(documentKey: string, queue: Mutex): void {
+    this.queues.set(documentKey, queue);
+  }
+}
