@@ -45,7 +45,7 @@ export class EditorPage {
 
   /** Configures the page, loads the text, focuses the editor and waits until the layout is stable. */
   async loadDocument(text: string | TextParts, options: LoadOptions = {}): Promise<void> {
-    const { configuration, cursorOffset = 0, scrollOffset = 0, isReadOnly = false } = options;
+    const { configuration, cursorOffset = 0, scrollOffset = cursorOffset, isReadOnly = false } = options;
     await this.configure(configuration);
     this.loadId += 1;
     await this.driver.evaluate(

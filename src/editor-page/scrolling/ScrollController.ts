@@ -93,7 +93,7 @@ export class ScrollController implements PluginValue {
 
   handleScroll(): void {
     const isAutomatic = this.pendingLayout || this.pendingReason || this.animation;
-    if (!isAutomatic) this.scheduleFrame();
+    if (!isAutomatic && this.view.scrollDOM.scrollTop !== this.expectedScrollTop) this.scheduleFrame();
   }
 
   private requestScroll(reason: ScrollReason): void {
