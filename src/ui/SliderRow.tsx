@@ -1,0 +1,100 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import type { NumberRange } from '../settings/ranges';
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { TOUCH_TARGET_PX, useColors } from './theme';
+
+interface SliderRowProps {
+  label: string;
+  value: number;
+  valueText: string;
+  range: NumberRange;
+  hasStepper?: boolean;
+  disabled?: boolean;
+  /** value can be off the step by a floating-point error. */
+  onChange(value: number): void;
+}
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function SliderRow({
+  label,
+  value,
+  valueText,
+  range,
+  hasStepper,
+  disabled,
+  onChange,
+}: SliderRowProps): ReactNode {
+  const colors = useColors();
+  const labelColor = disabled ? 'textDimmed' : undefined;
+  const tintColor = disabled ? colors.textDimmed : colors.accent;
+
+  function moveBySteps(stepCount: number): void {
+    if (!disabled) onChange(value + stepCount * range.step);
+  }
+
+  return (
+    <Box paddingTop="s" paddingBottom="xxs">
+      <Box aria-hidden flexDirection="row" gap="s" paddingHorizontal="m">
+        <Text flex={1} color={labelColor ?? 'text'}>
+          {label}
+        </Text>
+        <Text color={labelColor ?? 'textSecondary'}>{valueText}</Text>
+      </Box>
+      <Box flexDirection="row" alignItems="center" paddingHorizontal={hasStepper ? 'xxs' : 'm'}>
+        {hasStepper && (
+          <IconButton
+            label={`Decrease ${label.toLowerCase()}`}
+            icon={Minus}
+            size={18}
+            disabled={disabled || value <= range.min}
+            onPress={() => moveBySteps(-1)}
+          />
+        )}
+        {/* The native sliders announce a percentage, so this view stands in for them with valueText. */}
+        <Box
+          flex={1}
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-valuetext={valueText}
+          aria-disabled={disabled}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={(event) =>
+            moveBySteps(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+        >
+          <Box aria-hidden>
+            <Slider
+              style={{ height: TOUCH_TARGET_PX }}
+              value={value}
+              minimumValue={range.min}
+              maximumValue={range.max}
+              step={range.step}
+              disabled={disabled}
+              tapToSeek
+              minimumTrackTintColor={tintColor}
+              maximumTrackTintColor={colors.separator}
+              thumbTintColor={tintColor}
+              onValueChange={onChange}
+            />
+          </Box>
+        </Box>
+        {hasStepper && (
+          <IconButton
+            label={`Increase ${label.toLowerCase()}`}
+            icon={Plus}
+            size={18}
+            disabled={disabled || value >= range.max}
+            onPress={() => moveBySteps(1)}
+          />
+        )}
+      </Box>
+    </Box>
+  );
+}
