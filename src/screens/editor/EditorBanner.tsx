@@ -1,0 +1,84 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
+import type { DocumentSession } from '../../document/DocumentSession';
+import type { OpenSessionState } from '../../document/sessionState';
+import { Banner, type BannerProps } from '../../ui/Banner';
+import { Box } from '../../ui/Box';
+import { Column } from '../../ui/Column';
+import { FLOATING_SHADOW } from '../../ui/theme';
+import { useEnvironment } from '../shared/environment';
+import { WRITE_ERROR_CAUSES } from '../shared/errorMessages';
+import type { RootNavigation } from '../shared/routes';
+import { saveDocumentAs } from '../shared/savingActions';
+import { askAboutConflict, CONFLICT_TITLE } from './askAboutConflict';
+
+function describeBanner(
+  state: OpenSessionState,
+  session: DocumentSession,
+  navigation: RootNavigation,
+): BannerProps | null {
+  const saveAsAction = { label: 'Save As…', onPress: () => saveDocumentAs(navigation, session) };
+
+  if (state.saveState.status === 'conflict') {
+    return {
+      tone: 'danger',
+      icon: CircleAlert,
+      title: CONFLICT_TITLE,
+      message: 'Saving is paused until you choose which version to keep.',
+      actions: [{ label: 'Choose…', onPress: () => askAboutConflict(navigation, session) }],
+    };
+  }
+  if (state.saveState.status === 'error') {
+    const recoveryNote = state.isRecoverable
+      ? 'Your writing is safe in the app.'
+      : 'The app couldn’t keep a recovery copy either, so save before you leave.';
+    return {
+      tone: 'danger',
+      icon: CircleAlert,
+      title: 'Couldn’t save — retry or Save As',
+      message: `${WRITE_ERROR_CAUSES[state.saveState.errorCode]} ${recoveryNote}`,
+      actions: [{ label: 'Retry', onPress: () => session.saveDocument() }, saveAsAction],
+    };
+  }
+  if (state.readOnlyReason === 'notUtf8') {
+    return {
+      tone: 'neutral',
+      icon: FileExclamationPoint,
+      title: 'This file isn’t UTF-8 plain text',
+      message: 'It’s open read-only, so nothing in it gets damaged.',
+    };
+  }
+  if (state.readOnlyReason === 'notWritable') {
+    return {
+      tone: 'neutral',
+      icon: FileLock,
+      title: 'This file is read-only',
+      message: 'The app isn’t allowed to change it. Save a copy to keep writing.',
+      actions: [saveAsAction],
+    };
+  }
+  return null;
+}
+
+export function EditorBanner({ session }: { session: DocumentSession }): ReactNode {
+  const { navigation } = useEnvironment();
+  const state = useStore(session.store);
+  const hasConflict = state.phase === 'open' && state.saveState.status === 'conflict';
+
+  useEffect(() => {
+    if (hasConflict) void askAboutConflict(navigation, session);
+  }, [hasConflict, navigation, session]);
+
+  const banner = state.phase === 'open' && describeBanner(state, session, navigation);
+  if (!banner) return null;
+  return (
+    <Column paddingHorizontal="s" paddingTop="xs">
+      <Box borderRadius="card" style={{ boxShadow: FLOATING_SHADOW }}>
+        <Banner {...banner} />
+      </Box>
+    </Column>
+  );
+}
