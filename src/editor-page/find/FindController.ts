@@ -1,9 +1,8 @@
 import { ChangeSet } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
-import { isEqual } from 'es-toolkit';
 import type { Direction } from '../../editor-protocol/commands';
-import type { FindResult } from '../../editor-protocol/events';
 import { runInSlices, runToCompletion } from '../../text/runInSlices';
+import { createStatePoster } from '../createStatePoster';
 import { postEvent } from '../postEvent';
 import { collectMatches } from './collectMatches';
 import { getCurrentMatch, type MatchState, matchStateField, setFindOpen, setMatchState } from './findState';
@@ -26,7 +25,7 @@ export class FindController {
   /** null while the query is empty or Find is closed. */
   private pattern: SearchPattern | null = null;
   private pendingCount: PendingCount | null = null;
-  private postedResult: FindResult | null = null;
+  private postResult = createStatePoster();
 
   constructor(private readonly view: EditorView) {}
 
@@ -53,7 +52,7 @@ export class FindController {
     this.cancelPendingCount();
     this.pattern = new SearchPattern(query);
     // Every query is answered, even if its result equals the previous one.
-    this.postedResult = null;
+    this.postResult = createStatePoster();
     // The user is typing outside the page, so this count has no input to yield to.
     const timer = setTimeout(() => this.flushPendingCount(), RECOUNT_DELAY_MS);
     this.pendingCount = { cause: 'query', pattern: this.pattern, cancel: () => clearTimeout(timer) };
@@ -84,7 +83,8 @@ export class FindController {
     this.flushPendingCount();
     const match = getCurrentMatch(this.view.state);
     if (!this.pattern || !match || this.view.state.readOnly) return;
-    if (replaceMatch(this.view, match, replacement)) this.countNow(this.pattern, 'query');
+    replaceMatch(this.view, match, replacement);
+    this.countNow(this.pattern, 'query');
   }
 
   replaceAllMatches(replacement: string): void {
@@ -129,8 +129,7 @@ export class FindController {
     this.view.dispatch({ effects: [setFindOpen.of(true), setMatchState.of(matchState)] });
     const { matches, currentIndex } = matchState;
     const result = { matchCount: matches.count, currentIndex, isCapped: matches.isCapped };
-    if (!isEqual(result, this.postedResult)) postEvent({ type: 'findResult', result });
-    this.postedResult = result;
+    this.postResult({ type: 'findResult', result });
   }
 
   private selectCurrentMatch(): void {

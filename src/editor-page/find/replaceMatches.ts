@@ -5,18 +5,14 @@ import { postEvent } from '../postEvent';
 import { planReplaceAll } from './planReplaceAll';
 import type { Match, SearchPattern } from './SearchPattern';
 
-/** A NUL would make the saved file open as read-only. */
+/** Offsets after the replacement are computed from its length, in which a line break counts once. */
 function normalizeReplacement(replacement: string): string {
-  return replacement.replaceAll('\0', '').replace(/\r\n?/g, '\n');
+  return replacement.replace(/\r\n?/g, '\n');
 }
 
-/** Leaves the caret after the replacement. Returns false if the result would be over the size limit. */
-export function replaceMatch(view: EditorView, { from, to }: Match, replacement: string): boolean {
+/** Leaves the caret after the replacement. editFilter refuses a result that is over the size limit. */
+export function replaceMatch(view: EditorView, { from, to }: Match, replacement: string): void {
   const insert = normalizeReplacement(replacement);
-  if (view.state.doc.length - (to - from) + insert.length > MAX_DOCUMENT_BYTE_COUNT) {
-    postEvent({ type: 'insertionRefused' });
-    return false;
-  }
   view.dispatch({
     changes: { from, to, insert },
     selection: { anchor: from + insert.length },
@@ -24,7 +20,6 @@ export function replaceMatch(view: EditorView, { from, to }: Match, replacement:
     annotations: isolateHistory.of('full'),
     scrollIntoView: true,
   });
-  return true;
 }
 
 export function replaceAllMatches(view: EditorView, pattern: SearchPattern, replacement: string): void {

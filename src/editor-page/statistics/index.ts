@@ -1,9 +1,9 @@
 import type { EditorState, Extension } from '@codemirror/state';
 import { type EditorView, type PluginValue, ViewPlugin, type ViewUpdate } from '@codemirror/view';
-import { isEqual, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Statistics } from '../../editor-protocol/events';
 import { runInSlices } from '../../text/runInSlices';
-import { postEvent } from '../postEvent';
+import { createStatePoster } from '../createStatePoster';
 import {
   addChanges,
   type Chunk,
@@ -21,7 +21,7 @@ class StatisticsReporter implements PluginValue {
   /** Relative to the document of the count that started last. */
   private unchangedEnds = NOTHING_CHANGED;
   private initialWordCount: number | null = null;
-  private postedStatistics: Statistics | null = null;
+  private readonly postState = createStatePoster();
   /** Cancels the count that is scheduled or running. null if there is none. */
   private cancelCount: (() => void) | null;
 
@@ -70,8 +70,7 @@ class StatisticsReporter implements PluginValue {
       addedWordCount: wordCount - this.initialWordCount,
       selectionWordCount: empty ? null : countWordsInRange(doc, this.chunks, from, to),
     };
-    if (!isEqual(statistics, this.postedStatistics)) postEvent({ type: 'statistics', statistics });
-    this.postedStatistics = statistics;
+    this.postState({ type: 'statistics', statistics });
   }
 }
 
