@@ -7,8 +7,16 @@ import {
   getErrorCode,
 } from '../platform/DocumentAccess';
 import { createDraft } from './draft';
-import { getReadOnlyReason, OpenDocument } from './OpenDocument';
+import { OpenDocument } from './OpenDocument';
 import type { SessionContext } from './SessionContext';
+
+export interface LoadListener {
+  onOpen: (document: OpenDocument) => void;
+  /** Called whenever the state of the document may have changed. */
+  onStateChange: () => void;
+}
+
+type ReadResult = DocumentContents | DocumentErrorCode;
 
 /** Builds an OpenDocument from a file, its recovered text and its stored preferences. */
 export class DocumentLoader {
@@ -20,18 +28,18 @@ export class DocumentLoader {
     private readonly context: SessionContext,
     private readonly reference: DocumentReference,
     private readonly previousKey: string,
-    private readonly onStateChange: () => void,
+    private readonly listener: LoadListener,
   ) {}
 
-  /** Never rejects. A cancelled load yields offline, or a document that the caller has to close. */
-  async loadDocument(): Promise<OpenDocument | DocumentErrorCode> {
+  /** Resolves to null after listener.onOpen, or to the cause of the failure. A cancelled load is offline. */
+  async loadDocument(): Promise<DocumentErrorCode | null> {
     const { fileQueues } = this.context;
     const { documentKey } = this.reference;
     if (this.previousKey !== documentKey) await fileQueues.getQueue(this.previousKey).waitForUnlock();
     const queue = fileQueues.getQueue(documentKey);
     return queue.runExclusive(async () => {
       const readResult = this.isCancelled ? 'offline' : await this.readFile();
-      return this.isCancelled ? 'offline' : this.createDocument(readResult, queue);
+      return this.isCancelled ? 'offline' : this.openDocument(readResult, queue);
     });
   }
 
@@ -41,7 +49,7 @@ export class DocumentLoader {
     if (this.isReading) this.context.documentAccess.cancelRead(this.reference.bookmark);
   }
 
-  private async readFile(): Promise<DocumentContents | DocumentErrorCode> {
+  private async readFile(): Promise<ReadResult> {
     this.isReading = true;
     try {
       return await this.context.documentAccess.readDocument(this.reference.bookmark, MAX_DOCUMENT_BYTE_COUNT);
@@ -52,11 +60,8 @@ export class DocumentLoader {
     }
   }
 
-  private async createDocument(
-    readResult: DocumentContents | DocumentErrorCode,
-    queue: Mutex,
-  ): Promise<OpenDocument | DocumentErrorCode> {
-    const { context, onStateChange } = this;
+  private async openDocument(readResult: ReadResult, queue: Mutex): Promise<DocumentErrorCode | null> {
+    const { context } = this;
     const { library, recovery, fileQueues } = context;
     const contents = typeof readResult === 'string' ? null : readResult;
     const reference = contents?.reference ?? this.reference;
@@ -65,25 +70,33 @@ export class DocumentLoader {
     const previousKey = contents?.isUtf8 ? this.previousKey : this.reference.documentKey;
     fileQueues.assignQueue(documentKey, queue);
     if (previousKey !== documentKey) await library.moveDocument(previousKey, reference);
-
     const [preferences, [recovered, ...supersededDrafts]] = await Promise.all([
       library.readPreferences(documentKey),
       recovery.findDrafts([previousKey, documentKey]),
     ]);
-    const options = { context, queue, preferences, onStateChange, journalId: null, readOnlyReason: null };
-    if (contents) void library.addRecent(reference);
-    if (!recovered) {
-      if (typeof readResult === 'string') return readResult;
-      const readOnlyReason = getReadOnlyReason(readResult);
-      return new OpenDocument({ ...options, draft: createDraft(readResult), readOnlyReason });
+
+    const options = { context, queue, preferences, onStateChange: this.listener.onStateChange };
+    let document: OpenDocument;
+    if (recovered) {
+      // The draft is copied because its closed session may still apply a late edit to it.
+      const draft = { ...recovered.draft, reference };
+      document = new OpenDocument({ ...options, draft, journalId: recovered.journalId });
+      await recovery.archiveDrafts(supersededDrafts, documentKey);
+      await document.reconcileRecoveredText(readResult);
+    } else if (typeof readResult === 'string') {
+      return readResult;
+    } else {
+      document = new OpenDocument({ ...options, draft: createDraft(readResult), journalId: null });
     }
 
-    // The draft is copied because its closed session may still apply a late edit to it.
-    const draft = { ...recovered.draft, reference };
-    recovery.releaseDraft(recovered.draft);
-    await recovery.archiveDrafts(supersededDrafts, documentKey);
-    const document = new OpenDocument({ ...options, draft, journalId: recovered.journalId });
-    await document.reconcileRecoveredText(readResult);
-    return document;
+    // Up to here the recovered text is untouched, so a cancelled load leaves it to the next session.
+    if (this.isCancelled) return 'offline';
+    if (recovered) {
+      recovery.releaseDraft(recovered.draft);
+      void document.adoptRecoveredText();
+    }
+    void (contents ? library.addRecent(reference) : library.refreshLists());
+    this.listener.onOpen(document);
+    return null;
   }
 }

@@ -35,7 +35,10 @@ export class DocumentSession {
   ) {
     this.store = createStore<SessionState>(() => ({ phase: 'loading', reference }));
     this.lease = context.library.acquireLease(() => this.store.getState().reference);
-    this.loader = new DocumentLoader(context, reference, previousKey, () => this.publishState());
+    this.loader = new DocumentLoader(context, reference, previousKey, {
+      onOpen: (document) => this.attachDocument(document),
+      onStateChange: () => this.publishState(),
+    });
     this.loading = this.loadDocument();
   }
 
@@ -55,7 +58,7 @@ export class DocumentSession {
   connectEditor(sendCommand: (command: DocumentCommand) => void): () => void {
     const page = { sendCommand };
     this.page = page;
-    if (!this.isClosed) this.document?.editor.connectPage(sendCommand);
+    this.document?.editor.connectPage(sendCommand);
     return () => {
       if (this.page !== page) return;
       this.page = null;
@@ -103,8 +106,7 @@ export class DocumentSession {
 
   /** Takes a snapshot of the current text first. Rejects on failure and for a read-only document. */
   async restoreSnapshot(id: number): Promise<void> {
-    if (!this.document)
-      throw new Error(`Cannot restore snapshot ${id} in phase ${this.store.getState().phase}`);
+    if (!this.document) throw new Error(`Cannot restore snapshot ${id}: the document is not open`);
     await this.document.restoreSnapshot(id);
   }
 
@@ -122,21 +124,15 @@ export class DocumentSession {
   }
 
   private async loadDocument(): Promise<void> {
-    const result = await this.loader.loadDocument();
-    if (typeof result === 'string') {
-      const { reference } = this.store.getState();
-      this.store.setState({ phase: 'failed', reference, errorCode: result }, true);
-      return;
-    }
-    this.document = result;
-    if (this.isClosed) {
-      this.publishState();
-      await result.closeDocument();
-      return;
-    }
-    if (this.page) result.editor.connectPage(this.page.sendCommand);
+    const errorCode = await this.loader.loadDocument();
+    if (errorCode === null) return;
+    this.store.setState({ phase: 'failed', reference: this.store.getState().reference, errorCode }, true);
+  }
+
+  private attachDocument(document: OpenDocument): void {
+    this.document = document;
+    if (this.page) document.editor.connectPage(this.page.sendCommand);
     this.publishState();
-    if (result.getState().saveState.status === 'dirty') void result.saveDocument();
   }
 
   private publishState(): void {

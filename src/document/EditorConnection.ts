@@ -1,19 +1,9 @@
 import type { DocumentCommand, EditorPosition } from '../editor-protocol/commands';
 import type { ChangeSetJson, EditEvent, EditorEvent } from '../editor-protocol/events';
+import type { Draft } from './draft';
 import { diffTexts, measureChanges } from './text/changeSets';
 import { type FileText, joinChunks } from './text/fileText';
 import { normalizeLineEndings } from './text/lineEndings';
-
-export interface EditorText {
-  fileText: FileText;
-  isReadOnly: boolean;
-}
-
-export interface EditorDelegate {
-  getEditorText(): EditorText;
-  /** The changes fit the text of getEditorText. */
-  applyEdit(changes: ChangeSetJson, isReplaceAll: boolean): void;
-}
 
 interface PendingReload {
   loadId: number;
@@ -32,10 +22,13 @@ export class EditorConnection {
   private loadId: number | null = null;
   private lastSequenceNumber = 0;
   private pendingReload: PendingReload | null = null;
+  private isClosed = false;
 
+  /** applyEdit receives changes that fit the draft's text, and has to apply them to it. */
   constructor(
-    private readonly delegate: EditorDelegate,
+    private readonly draft: Draft,
     public position: EditorPosition,
+    private readonly applyEdit: (changes: ChangeSetJson, isReplaceAll: boolean) => void,
   ) {}
 
   connectPage(sendCommand: (command: DocumentCommand) => void): void {
@@ -52,8 +45,9 @@ export class EditorConnection {
 
   /** Replaces the page's state unconditionally, so the page must have no edit in flight. */
   loadText(): void {
-    if (!this.sendCommand) return;
-    const { fileText, isReadOnly } = this.delegate.getEditorText();
+    if (!this.sendCommand || this.isClosed) return;
+    const { fileText } = this.draft.revision;
+    const isReadOnly = this.draft.readOnlyReason !== null;
     const loadId = ++lastLoadId;
     this.loadId = loadId;
     this.lastSequenceNumber = 0;
@@ -67,10 +61,11 @@ export class EditorConnection {
 
   /**
    * Offers the page another text. If the page accepts it, commit runs before any edit of that text is
-   * delivered. Resolves to false if the page has an edit that the app had not received, or a reload is pending.
+   * applied. Resolves to false if the page has an edit in flight, another reload is pending, or the
+   * connection is closed.
    */
-  reloadText({ fileText, isReadOnly }: EditorText, commit: () => void): Promise<boolean> {
-    if (this.pendingReload) return Promise.resolve(false);
+  reloadText(fileText: FileText, isReadOnly: boolean, commit: () => void): Promise<boolean> {
+    if (this.pendingReload || this.isClosed) return Promise.resolve(false);
     return new Promise((resolve) => {
       const { lastSequenceNumber } = this;
       const loadId = ++lastLoadId;
@@ -84,8 +79,9 @@ export class EditorConnection {
     });
   }
 
-  /** Resolves a pending reloadText to false. A late acceptance still commits, since edits can follow it. */
-  stopWaitingForReload(): void {
+  /** Stops loading text into the page. Its late events are still handled, an acceptance of a reload too. */
+  closeConnection(): void {
+    this.isClosed = true;
     this.pendingReload?.resolve(false);
   }
 
@@ -114,23 +110,26 @@ export class EditorConnection {
   }
 
   private handleEdit({ sequenceNumber, changes, isReplaceAll }: EditEvent): void {
-    const { fileText, isReadOnly } = this.delegate.getEditorText();
-    if (isReadOnly || sequenceNumber <= this.lastSequenceNumber) return;
+    if (this.draft.readOnlyReason !== null || sequenceNumber <= this.lastSequenceNumber) return;
+    const { textLength, to } = measureChanges(changes);
     const isNext = sequenceNumber === this.lastSequenceNumber + 1;
-    if (isNext && measureChanges(changes).textLength === fileText.normalizedLength) {
-      this.lastSequenceNumber = sequenceNumber;
-      this.delegate.applyEdit(changes, isReplaceAll);
-    } else {
+    if (!isNext || textLength !== this.draft.revision.fileText.normalizedLength) {
       this.sendCommand?.({ type: 'requestFullText' });
+      return;
     }
+    this.lastSequenceNumber = sequenceNumber;
+    this.applyEdit(changes, isReplaceAll);
+    if (isReplaceAll) return;
+    // The page reports its position only when typing pauses. Until then the caret is after the last change.
+    const cursorOffset = to + this.draft.revision.fileText.normalizedLength - textLength;
+    this.position = { ...this.position, cursorOffset };
   }
 
   private handleFullText(text: string, sequenceNumber: number): void {
-    const { fileText, isReadOnly } = this.delegate.getEditorText();
-    if (isReadOnly || sequenceNumber <= this.lastSequenceNumber) return;
+    if (this.draft.readOnlyReason !== null || sequenceNumber <= this.lastSequenceNumber) return;
     this.lastSequenceNumber = sequenceNumber;
-    const knownText = normalizeLineEndings(joinChunks(fileText.chunks));
-    if (text !== knownText) this.delegate.applyEdit(diffTexts(knownText, text), false);
+    const knownText = normalizeLineEndings(joinChunks(this.draft.revision.fileText.chunks));
+    if (text !== knownText) this.applyEdit(diffTexts(knownText, text), false);
   }
 
   private handleRefusal(loadId: number): void {

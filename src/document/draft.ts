@@ -1,4 +1,5 @@
 import type { DocumentContents, DocumentReference } from '../platform/DocumentAccess';
+import type { ReadOnlyReason } from './sessionState';
 import { createFileText, type FileText } from './text/fileText';
 
 export interface Revision {
@@ -22,6 +23,7 @@ export interface Draft {
   reference: DocumentReference;
   revision: Revision;
   fileState: FileState;
+  readOnlyReason: ReadOnlyReason | null;
   /** Milliseconds since the epoch. */
   editedAtMs: number;
 }
@@ -30,11 +32,17 @@ export function createFileState(contentHash: string, savedSequenceNumber: number
   return { contentHash, savedSequenceNumber, pendingRevision: null };
 }
 
+export function getReadOnlyReason(contents: DocumentContents): ReadOnlyReason | null {
+  if (!contents.isUtf8) return 'notUtf8';
+  return contents.isWritable ? null : 'notWritable';
+}
+
 export function createDraft(contents: DocumentContents): Draft {
   return {
     reference: contents.reference,
     revision: { sequenceNumber: 0, fileText: createFileText(contents) },
     fileState: createFileState(contents.contentHash, 0),
+    readOnlyReason: getReadOnlyReason(contents),
     editedAtMs: Date.now(),
   };
 }

@@ -74,9 +74,9 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (version === MIGRATIONS.length) return;
 
   if (version === 0) {
-    // Both settings persist in the file. auto_vacuum takes effect only before the first table is created.
+    // Makes the file shrink when versions are deleted. In WAL mode the setting needs a VACUUM to take effect.
     await database.execute('PRAGMA auto_vacuum = FULL');
-    await database.execute('PRAGMA journal_mode = WAL');
+    await database.execute('VACUUM');
   }
   const statements = [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`];
   await database.executeTransaction(statements.map((sql) => ({ sql })));

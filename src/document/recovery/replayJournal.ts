@@ -26,6 +26,7 @@ export function replayJournal(header: JournalHeader, entries: JournalEntry[]): D
     reference,
     revision,
     fileState: { contentHash, savedSequenceNumber, pendingRevision },
+    readOnlyReason: null,
     editedAtMs: Date.parse(header.editedAt),
   };
 }
