@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { PBXBuildFile, PBXFileReference, XcodeProject } from '@bacons/xcode';
+import { PBXFileReference, PBXResourcesBuildPhase, PBXSourcesBuildPhase, XcodeProject } from '@bacons/xcode';
 import { listFiles } from './projectFiles';
 
 export function checkXcodeProject(): void {
@@ -18,9 +18,10 @@ function checkProjectFile(): void {
     assert(existsSync(`ios/${props.path}`), `The Xcode project refers to the missing file ios/${props.path}`);
   }
 
-  const builtPaths = projectObjects
-    .filter(PBXBuildFile.is)
-    .map(({ props }) => `ios/${props.fileRef?.props.path}`);
+  const builtPaths = [
+    ...projectObjects.filter(PBXSourcesBuildPhase.is),
+    ...projectObjects.filter(PBXResourcesBuildPhase.is),
+  ].flatMap((phase) => phase.props.files.map(({ props }) => `ios/${props.fileRef?.props.path}`));
   for (const filePath of listFiles('ios/*.swift', 'ios/*.xcprivacy')) {
     assert(builtPaths.includes(filePath), `The Xcode project does not build ${filePath}`);
   }

@@ -10,10 +10,10 @@ const DATABASE_DIRECTORY = 'Database';
 const DATABASE_NAME = 'focused-writing.sqlite';
 const MAX_IDLE_WAL_BYTE_COUNT = 4 * 1024 * 1024;
 
+/** migrateDatabase selects WAL mode, which must come after its auto_vacuum setting. */
 export async function openDatabase(): Promise<Database> {
   const connection = open({ name: DATABASE_NAME, location: DATABASE_DIRECTORY });
   try {
-    await connection.execute('PRAGMA journal_mode = WAL');
     // A committed recovery copy must survive a power loss during the file write that follows it.
     await connection.execute('PRAGMA synchronous = FULL');
     await connection.execute(`PRAGMA journal_size_limit = ${MAX_IDLE_WAL_BYTE_COUNT}`);
