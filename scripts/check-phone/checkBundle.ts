@@ -9,6 +9,11 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|test|benchmark|scripts|node_modules\/react-native-web)\/|\.test\.tsx?$/;
 
+/** Metro writes one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 /** Builds the release bundle, checks its sources, and compiles it to Hermes bytecode. */
 export function checkBundle(platform: 'ios' | 'android'): void {
   withTemporaryDirectory((outputDirectory) => {
@@ -29,8 +34,10 @@ export function checkBundle(platform: 'ios' | 'android'): void {
 }
 
 function checkBundleSources(sourceMapPath: string): void {
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sourcePaths = sourceMap.sources.map((source) => path.relative('.', source));
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sourceMap.sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => path.relative('.', source));
   assert(sourcePaths.includes('index.js'), 'The source paths do not resolve against the project directory');
 
   const developmentPaths = sourcePaths.filter((sourcePath) => DEVELOPMENT_SOURCE_PATTERN.test(sourcePath));
