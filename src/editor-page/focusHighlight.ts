@@ -6,7 +6,6 @@ import { isFindOpen } from './find';
 import { findSentence } from './findSentence';
 import { isFollowingCaret } from './scrolling/followingState';
 
-const focusedParagraph = Decoration.line({ class: 'cm-focused-paragraph' });
 const dimmedText = Decoration.mark({ class: 'cm-dimmed-text' });
 
 function isDimming(state: EditorState): boolean {
@@ -19,19 +18,19 @@ function isDimming(state: EditorState): boolean {
   );
 }
 
-// The marks cover the other sentences, so the text node that an input method is editing stays unwrapped.
+// The marks cover all other text, so the text node that an input method is editing stays unwrapped.
 function createDecorations(state: EditorState): DecorationSet {
   const { focusHighlight } = getConfiguration(state);
   if (focusHighlight === 'off') return Decoration.none;
   const { head } = state.selection.main;
   const line = state.doc.lineAt(head);
-  const ranges = [focusedParagraph.range(line.from)];
-  if (focusHighlight === 'sentence' && state.selection.main.empty) {
-    const sentence = findSentence(line.text, head - line.from);
-    if (sentence.from > 0) ranges.push(dimmedText.range(line.from, line.from + sentence.from));
-    if (sentence.to < line.length) ranges.push(dimmedText.range(line.from + sentence.to, line.to));
-  }
-  return Decoration.set(ranges);
+  const rangeInLine =
+    focusHighlight === 'sentence' ? findSentence(line.text, head - line.from) : { from: 0, to: line.length };
+  const dimmedRanges = [
+    { from: 0, to: line.from + rangeInLine.from },
+    { from: line.from + rangeInLine.to, to: state.doc.length },
+  ].filter(({ from, to }) => from < to);
+  return Decoration.set(dimmedRanges.map(({ from, to }) => dimmedText.range(from, to)));
 }
 
 const decorationPlugin = ViewPlugin.define(
@@ -39,22 +38,21 @@ const decorationPlugin = ViewPlugin.define(
     decorations: createDecorations(view.state),
     update({ transactions, changes, state }: ViewUpdate) {
       if (transactions.length === 0) return;
-      // Moving a mark's boundary during a composition would replace the text node and end the composition.
-      this.decorations = view.composing ? this.decorations.map(changes) : createDecorations(state);
+      // Moving a mark's boundary replaces text nodes, which would end a composition or a selection drag.
+      const isDomInUse = view.composing || !state.selection.main.empty;
+      this.decorations = isDomInUse ? this.decorations.map(changes) : createDecorations(state);
     },
   }),
   { decorations: (plugin) => plugin.decorations },
 );
 
-// Pausing toggles one class on the editor and leaves the text's DOM, and a selection in progress, untouched.
+// Pausing toggles one class on the editor and leaves the text's DOM untouched.
 const dimmingClass = EditorView.editorAttributes.of(({ state }) =>
   isDimming(state) ? { class: 'cm-dimming' } : null,
 );
 
 const styles = EditorView.theme({
-  '&.cm-dimming .cm-line:not(.cm-focused-paragraph), &.cm-dimming .cm-dimmed-text': {
-    color: 'var(--textDimmed)',
-  },
+  '&.cm-dimming .cm-dimmed-text': { color: 'var(--textDimmed)' },
 });
 
 /** Dims all text except the caret's sentence or paragraph. */

@@ -7,17 +7,24 @@ import { configurationField, getConfiguration, getLineHeightPx } from './configu
 /** Absorbs rounding in glyph advances, so that a column of exactly 80 characters holds all 80. */
 const COLUMN_TOLERANCE_PX = 1;
 
+const MONOSPACE_FAMILIES = ['CourierPrime-Regular', 'IBMPlexMono-Regular'];
+
+/** Restores the monospace fonts' advance of 0.6 em where hinting rounds it to whole pixels. */
+const MONOSPACE_LETTER_SPACING = 'calc(0.6em - 1ch)';
+
 // The settings are custom properties because CodeMirror never unmounts a theme: one theme per value would
 // add a style sheet in every frame of a slider drag.
 function createCustomProperties(configuration: EditorConfiguration): string {
-  const { colors, fontFamily, fontSizePx, textWidthPx, editingMode } = configuration;
+  const { colors, fontFamily, fontSizePx, textWidthPx } = configuration;
+  const isMonospace = MONOSPACE_FAMILIES.includes(fontFamily);
   const properties = {
     ...colors,
     fontFamily: `"${fontFamily}"`,
     fontSize: `${fontSizePx}px`,
     lineHeight: `${getLineHeightPx(configuration)}px`,
     columnWidth: `${textWidthPx + COLUMN_TOLERANCE_PX}px`,
-    ligatures: editingMode === 'code' ? 'none' : 'normal',
+    ligatures: isMonospace ? 'none' : 'normal',
+    letterSpacing: isMonospace ? MONOSPACE_LETTER_SPACING : 'normal',
   };
   return Object.entries(properties)
     .map(([name, value]) => `--${name}: ${value}`)
@@ -43,7 +50,8 @@ const styles = EditorView.theme({
     // With a fixed length, glyphs from taller fallback fonts do not enlarge their line.
     lineHeight: 'var(--lineHeight)',
     fontVariantLigatures: 'var(--ligatures)',
-    // Turns off the rounding of glyph advances to whole pixels.
+    letterSpacing: 'var(--letterSpacing)',
+    // Makes Chromium position glyphs at fractions of a pixel.
     textRendering: 'geometricPrecision',
   },
   '.cm-content': {

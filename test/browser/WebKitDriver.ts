@@ -52,6 +52,7 @@ async function startDisplayServer(): Promise<{ displayServer: ChildProcess; disp
   const displayServer = spawn(which.sync('Xvfb'), ['-displayfd', '1', '-screen', '0', screen], {
     stdio: ['ignore', 'pipe', 'ignore'],
   });
+  process.once('exit', () => displayServer.kill());
   const [output] = await once(displayServer.stdout, 'data');
   return { displayServer, display: `:${String(output).trim()}` };
 }
@@ -130,8 +131,10 @@ export class WebKitDriver implements BrowserDriver {
     return this.session.actions().release().perform();
   }
 
-  scrollWheel({ x, y }: Point, deltaYPx: number): Promise<void> {
-    return this.session.actions().scroll(Math.round(x), Math.round(y), 0, deltaYPx).perform();
+  async scrollWheel({ x, y }: Point, deltaYPx: number): Promise<void> {
+    await this.session.actions().scroll(Math.round(x), Math.round(y), 0, deltaYPx).perform();
+    // Otherwise WebKit subtracts this distance from that of the next scroll.
+    await this.session.actions().clear();
   }
 
   async takeScreenshot(): Promise<Buffer> {

@@ -58,7 +58,7 @@ test('leaves Escape to the app', async ({ editor, driver }) => {
 test('places the caret after a click in the margin', async ({ editor, driver }) => {
   await editor.loadDocument('one\ntwo', { configuration: { textWidthPx: 200 }, isFocused: false });
 
-  await driver.click({ x: 370, y: (await findTextCenter(editor, 'two')).y });
+  await driver.click({ x: 340, y: (await findTextCenter(editor, 'two')).y });
   await driver.typeText('!');
 
   await expect.poll(() => editor.getText()).toBe('one\ntwo!');

@@ -13,6 +13,7 @@ import {
   measureLineTopPx,
   scrollByPx,
 } from './linePosition';
+import { isNearCollapsedText } from './longLines';
 import { ScrollAnimation } from './ScrollAnimation';
 
 /** The line that keeps its position when the layout changes: the caret's, or else the first visible one. */
@@ -136,6 +137,8 @@ export class ScrollController implements PluginValue {
     if (this.animation) this.advanceAnimation(this.animation, timeMs);
     // Measuring a first visible line again after each reflow would let the reading position drift.
     if (!pendingLayout || pendingReason || this.anchor.isCaret) this.anchor = this.measureAnchor();
+    // Expanding collapsed text moves the lines, so the anchor is restored in the same step.
+    if (isNearCollapsedText(view.state, this.anchor.cursor.head)) jumpToLinePosition(view, this.anchor);
     this.expectedScrollTop = view.scrollDOM.scrollTop;
   }
 

@@ -4,6 +4,7 @@ import { ViewPlugin } from '@codemirror/view';
 import { observeTaps } from '../observeTaps';
 import { followingField } from './followingState';
 import { guideMarkerEvents } from './guideMarkerEvents';
+import { longLineField } from './longLines';
 import { observeLayout } from './observeLayout';
 import { ScrollController } from './ScrollController';
 import { scrollPadding } from './scrollPadding';
@@ -26,6 +27,7 @@ const controllerPlugin = ViewPlugin.define(
 export function createScrolling(scrollOffset: number): Extension {
   return [
     followingField,
+    longLineField,
     scrollPadding,
     controllerPlugin.of(scrollOffset),
     observeLayout((view) => view.plugin(controllerPlugin)?.handleLayoutChange()),

@@ -3,6 +3,7 @@ import { EditorView } from '@codemirror/view';
 
 import { getConfiguration, getLineHeightPx } from '../configuration';
 import { computeGeometry, getTextTopPx, type PageGeometry } from './geometry';
+import { setReadingOffset } from './longLines';
 
 /** The visual line that contains cursor, and the distance of its top from the top of the page. */
 export interface LinePosition {
@@ -10,7 +11,7 @@ export interface LinePosition {
   topPx: number;
 }
 
-const MAX_CORRECTION_COUNT = 4;
+const MAX_STEP_COUNT = 5;
 
 export function getGeometry(view: EditorView): PageGeometry {
   return computeGeometry(getConfiguration(view.state), window.innerHeight);
@@ -44,11 +45,12 @@ export function scrollByPx(view: EditorView, distancePx: number): void {
 
 /** Scrolls at once, over any distance. */
 export function jumpToLinePosition(view: EditorView, { cursor, topPx }: LinePosition): void {
-  view.dispatch({ effects: EditorView.scrollIntoView(cursor, { y: 'center' }) });
+  view.dispatch({ effects: setReadingOffset.of(cursor.head) });
   // Lines have estimated heights until they are rendered, so each scroll can move the target again.
-  for (let correctionCount = 0; correctionCount < MAX_CORRECTION_COUNT; correctionCount++) {
-    const distancePx = (measureLineTopPx(view, cursor) ?? topPx) - topPx;
+  for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount++) {
+    const distancePx = (measureLineTopPx(view, cursor) ?? Infinity) - topPx;
     if (Math.abs(distancePx) <= 0.5) return;
-    scrollByPx(view, distancePx);
+    if (Math.abs(distancePx) <= window.innerHeight) scrollByPx(view, distancePx);
+    else view.dispatch({ effects: EditorView.scrollIntoView(cursor, { y: 'center' }) });
   }
 }
