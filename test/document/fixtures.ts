@@ -162,6 +162,15 @@ export async function openDocumentFixture(contents, accessOptions = {}) {
   return { device, ...(await device.openFile()) };
 }
 
+/** The page holds "mine", and the file "theirs". */
+export async function openConflictFixture() {
+  const fixture = await openDocumentFixture('one');
+  fixture.page.replaceText('mine');
+  fixture.device.writeFile('theirs');
+  await fixture.session.saveDocument();
+  return fixture;
+}
+
 export function getSaveState(session) {
   return session.store.getState().saveState;
 }
