@@ -17,11 +17,12 @@ const CLUSTER = /[^][\p{M}\u1160-\u11ff]*/gu;
 /** Rejects a match that ends inside a decomposed character: Latin, Greek, Cyrillic, Arabic, Hangul or kana. */
 const NO_ACCENT_FOLLOWS = '(?![\\u0300-\\u036f\\u0653-\\u0655\\u1160-\\u11ff\\u3099\\u309a])';
 
-/** What matches without caseSensitive, in addition to the case folding of the RegExp i flag. */
-const EQUIVALENT_SPELLINGS = [
-  ["'", '‘', '’', '‚', '‛'],
-  ['"', '“', '”', '„', '‟'],
-  ['i', 'I', 'İ', 'I\u0307'],
+/** Characters that match each other without caseSensitive, beyond the case folding of the RegExp i flag. */
+const EQUIVALENCE_CLASSES = [
+  { characters: "'‘’‚‛", source: "['‘’‚‛]" },
+  { characters: '"“”„‟', source: '["“”„‟]' },
+  // İ decomposes to I and U+0307.
+  { characters: 'iIİ', source: '[iİ]\\u0307?' },
 ];
 
 /** V8 overflows its stack when it compiles a RegExp of about 10,000 characters. */
@@ -40,16 +41,22 @@ function listCanonicalSpellings(cluster: string): string[] {
   return uniq([cluster, composed, decomposed, ...partlyComposed]);
 }
 
-function listSpellings(cluster: string, caseSensitive: boolean): string[] {
-  const equivalents = caseSensitive
-    ? undefined
-    : EQUIVALENT_SPELLINGS.find((spellings) => spellings.includes(cluster));
-  return equivalents ?? listCanonicalSpellings(cluster);
+function createClusterSource(cluster: string, caseSensitive: boolean): string {
+  const equivalenceClass = EQUIVALENCE_CLASSES.find(({ characters }) =>
+    characters.includes(cluster.normalize()),
+  );
+  if (equivalenceClass && !caseSensitive) return equivalenceClass.source;
+  const spellings = listCanonicalSpellings(cluster).map(escapeRegExp);
+  return spellings.length === 1 ? spellings.join('') : `(?:${spellings.join('|')})`;
 }
 
-function createAlternation(spellings: string[]): string {
-  const alternation = spellings.map(escapeRegExp).join('|');
-  return spellings.length === 1 ? alternation : `(?:${alternation})`;
+/**
+ * The u flag makes a search several times slower. Only two kinds of letter need it to ignore case: those
+ * outside the Basic Multilingual Plane, and those such as ß whose upper case is longer.
+ */
+function chooseFlags({ text, caseSensitive }: FindQuery): string {
+  if (caseSensitive) return '';
+  return text.toLowerCase().toUpperCase().length === [...text].length ? 'i' : 'iu';
 }
 
 /** A literal, non-empty query, compiled to regular expressions that keep the offsets of the searched text. */
@@ -60,21 +67,18 @@ export class SearchPattern {
   /** The rest of a long query. Each must match where its predecessor ended. */
   private readonly continuations: RegExp[];
 
-  constructor({ text, caseSensitive }: FindQuery) {
-    const clusters = text.replace(/\r\n?/g, '\n').match(CLUSTER) ?? [];
-    const spellingsByCluster = clusters.map((cluster) => listSpellings(cluster, caseSensitive));
-    const [headSource = '', ...continuationSources] = chunk(
-      spellingsByCluster.map(createAlternation),
-      MAX_CLUSTERS_PER_REGEXP,
-    ).map((alternations) => alternations.join('') + NO_ACCENT_FOLLOWS);
-    const flags = caseSensitive ? 'u' : 'iu';
+  constructor(query: FindQuery) {
+    const clusters = query.text.replace(/\r\n?/g, '\n').match(CLUSTER) ?? [];
+    const clusterSources = clusters.map((cluster) => createClusterSource(cluster, query.caseSensitive));
+    const [headSource = '', ...continuationSources] = chunk(clusterSources, MAX_CLUSTERS_PER_REGEXP).map(
+      (sources) => sources.join('') + NO_ACCENT_FOLLOWS,
+    );
+    const flags = chooseFlags(query);
 
     this.head = new RegExp(headSource, `g${flags}`);
     this.continuations = continuationSources.map((source) => new RegExp(source, `y${flags}`));
-    this.maxMatchLength = spellingsByCluster.reduce(
-      (length, spellings) => length + Math.max(...spellings.map((spelling) => spelling.length)),
-      0,
-    );
+    // No spelling is longer than the decomposed one, except that an i can match two code units.
+    this.maxMatchLength = 2 * query.text.normalize('NFD').length;
   }
 
   /** Returns the first match in text that starts at or after startIndex. */

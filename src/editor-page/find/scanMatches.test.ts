@@ -19,6 +19,7 @@ describe('without Match case', () => {
     ['TIDE', 'Tide, tide', ['Tide', 'tide']],
     ['МОРЕ', 'море', ['море']],
     ['ΟΔΟΣ', 'οδος', ['οδος']],
+    ['STRAẞE', 'Straße', ['Straße']],
     ['𐐀', '𐐨', ['𐐨']],
     ["I'm", 'I’m', ['I’m']],
     ['I’m', "I'm", ["I'm"]],
