@@ -2,7 +2,7 @@ import type { LineEnding, StoredText } from '../../storage/columns';
 import { detectLineEnding, getNormalizedLength } from './lineEndings';
 
 /** In UTF-16 code units. An edit copies one or two chunks and the list of chunks. */
-export const CHUNK_LENGTH = 16_384;
+export const CHUNK_LENGTH = 8192;
 
 /** Never empty, and never ends between the CR and the LF of a CRLF. */
 export interface TextChunk {
