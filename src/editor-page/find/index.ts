@@ -7,6 +7,7 @@ import { findOpenField, matchStateField } from './findState';
 import { matchHighlights } from './matchHighlights';
 
 export { isFindOpen } from './findState';
+export { describeLineEndings } from './uniformLineEndings';
 
 /** Unlike a view plugin, the controller survives setState, so the query outlives a reload of the document. */
 const getController = memoize((view: EditorView) => new FindController(view));

@@ -1,6 +1,6 @@
 import { ChangeSet, Text } from '@codemirror/state';
 import fc from 'fast-check';
-import { planReplaceAll } from './planReplaceAll';
+import { MAX_SEPARATE_CHANGE_COUNT, planReplaceAll } from './planReplaceAll';
 import { CHUNK_LENGTH } from './scanMatches';
 import { SearchPattern } from './SearchPattern';
 
@@ -10,12 +10,13 @@ function createPlan(text, query, replacement, options = {}) {
     replacement,
     caretOffset: 0,
     maxDocumentLength: Infinity,
+    canRewriteLineBreaks: false,
     ...options,
   });
 }
 
-function replaceAll(text, query, replacement) {
-  const { changes } = createPlan(text, query, replacement);
+function replaceAll(text, query, replacement, options = {}) {
+  const { changes } = createPlan(text, query, replacement, options);
   return String(ChangeSet.of(changes, text.length).apply(Text.of(text.split('\n'))));
 }
 
@@ -36,6 +37,24 @@ test('each line is one change, and no change contains the line break between two
 
 test('a line of several chunks is one change', () => {
   expect(createPlan('a'.repeat(3 * CHUNK_LENGTH), 'a', 'b').changes).toHaveLength(1);
+});
+
+describe('with matches in very many lines', () => {
+  const lineCount = MAX_SEPARATE_CHANGE_COUNT + 10;
+  const text = 'a-\n'.repeat(lineCount);
+
+  test('each line stays a change if line breaks must not be rewritten', () => {
+    expect(createPlan(text, 'a', 'b').changes).toHaveLength(lineCount);
+  });
+
+  test('the number of changes is bounded if line breaks can be rewritten', () => {
+    const { changes } = createPlan(text, 'a', 'b', { canRewriteLineBreaks: true });
+    expect(changes).toHaveLength(MAX_SEPARATE_CHANGE_COUNT);
+  });
+
+  test('merging lines keeps the text between the matches', () => {
+    expect(replaceAll(text, 'a', 'b', { canRewriteLineBreaks: true })).toBe('b-\n'.repeat(lineCount));
+  });
 });
 
 test('a caret between two matches stays beside the same text', () => {

@@ -1,4 +1,4 @@
-import type { Line, Text } from '@codemirror/state';
+import type { Text } from '@codemirror/state';
 import { scanMatches } from './scanMatches';
 import type { Match, SearchPattern } from './SearchPattern';
 
@@ -11,6 +11,8 @@ export interface ReplaceAllRequest {
   replacement: string;
   caretOffset: number;
   maxDocumentLength: number;
+  /** Saving writes a line break inside a change in the file's dominant ending, which alters a mixed file. */
+  canRewriteLineBreaks: boolean;
 }
 
 export interface ReplaceAllPlan {
@@ -20,37 +22,42 @@ export interface ReplaceAllPlan {
   caretOffset: number;
 }
 
+/** CodeMirror needs about ten microseconds for each change, so millions of them would freeze the page. */
+export const MAX_SEPARATE_CHANGE_COUNT = 5000;
+
 /**
  * Merges the replacements in a line into one change, because CodeMirror copies the line for each change in it.
- * A change never spans a line break between two matches, which saving would rewrite in a file with mixed
- * line endings.
+ * With canRewriteLineBreaks, it also merges all those after the first MAX_SEPARATE_CHANGE_COUNT changes.
  */
 class ChangeMerger {
   readonly changes: Change[] = [];
-  /** The line in which the last change ends. */
-  private line: Line;
+  /** A match that starts at or before this offset extends the last change. */
+  private mergeLimit = -1;
   /** Text for the end of the last change. Joining it keeps millions of small strings from piling up. */
   private pendingParts: string[] = [];
 
   constructor(
     private readonly doc: Text,
-    private readonly replacement: string,
-  ) {
-    this.line = doc.line(1);
-  }
+    private readonly request: ReplaceAllRequest,
+  ) {}
 
   addMatches(matches: Match[]): void {
+    const { replacement, canRewriteLineBreaks } = this.request;
+    const textStart = this.changes[this.changes.length - 1]?.to ?? 0;
+    const text = this.doc.sliceString(textStart, matches[matches.length - 1]?.from ?? textStart);
     for (const { from, to } of matches) {
       const lastChange = this.changes[this.changes.length - 1];
-      if (lastChange && from <= this.line.to) {
-        const textBetween = this.line.text.slice(lastChange.to - this.line.from, from - this.line.from);
-        this.pendingParts.push(textBetween, this.replacement);
+      if (lastChange && from <= this.mergeLimit) {
+        this.pendingParts.push(text.slice(lastChange.to - textStart, from - textStart), replacement);
         lastChange.to = to;
       } else {
         this.flushPendingParts();
-        this.changes.push({ from, to, insert: this.replacement });
+        this.changes.push({ from, to, insert: replacement });
       }
-      if (to > this.line.to) this.line = this.doc.lineAt(to);
+      if (to > this.mergeLimit) {
+        const isLastChange = canRewriteLineBreaks && this.changes.length >= MAX_SEPARATE_CHANGE_COUNT;
+        this.mergeLimit = isLastChange ? this.doc.length : this.doc.lineAt(to).to;
+      }
     }
     this.flushPendingParts();
   }
@@ -65,7 +72,7 @@ class ChangeMerger {
 /** Returns null if the resulting document would be longer than maxDocumentLength. */
 export function planReplaceAll(doc: Text, request: ReplaceAllRequest): ReplaceAllPlan | null {
   const { pattern, replacement, caretOffset, maxDocumentLength } = request;
-  const merger = new ChangeMerger(doc, replacement);
+  const merger = new ChangeMerger(doc, request);
   let replacementCount = 0;
   let addedLength = 0;
   let mappedCaretOffset = caretOffset;

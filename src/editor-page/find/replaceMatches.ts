@@ -4,6 +4,7 @@ import { MAX_DOCUMENT_BYTE_COUNT } from '../../editor-protocol/limits';
 import { postEvent } from '../postEvent';
 import { planReplaceAll } from './planReplaceAll';
 import type { Match, SearchPattern } from './SearchPattern';
+import { hasUniformLineEndings } from './uniformLineEndings';
 
 /** Offsets after the replacement are computed from its length, in which a line break counts once. */
 function normalizeReplacement(replacement: string): string {
@@ -28,6 +29,7 @@ export function replaceAllMatches(view: EditorView, pattern: SearchPattern, repl
     replacement: normalizeReplacement(replacement),
     caretOffset: view.state.selection.main.from,
     maxDocumentLength: MAX_DOCUMENT_BYTE_COUNT,
+    canRewriteLineBreaks: view.state.facet(hasUniformLineEndings),
   });
   if (!plan) {
     postEvent({ type: 'insertionRefused' });
