@@ -4,6 +4,7 @@ import type { Services } from '../src/platform/Services';
 import { callDocumentsEndpoint } from './stand-ins/callDocumentsEndpoint';
 import { database } from './stand-ins/database';
 import { documentAccess, openFromFileManager } from './stand-ins/documentAccess';
+import { applyFontScale } from './stand-ins/fontScale';
 import { IframeEditorHost } from './stand-ins/IframeEditorHost';
 import { KeyboardPanel } from './stand-ins/KeyboardPanel';
 import { keyboardShortcuts, listenForShortcuts } from './stand-ins/keyboardShortcuts';
@@ -32,6 +33,9 @@ Object.assign(window, {
   preview: { database, callDocumentsEndpoint, openFromFileManager, setKeyboardHeight },
 });
 
+const parameters = new URLSearchParams(location.search);
+setKeyboardHeight(Number(parameters.get('keyboard') ?? 0));
+applyFontScale(Number(parameters.get('fontScale') ?? 1));
 listenForShortcuts(window);
 listenForFocus(window);
 window.addEventListener('mousedown', keepTextFocused);

@@ -20,13 +20,22 @@ input,
   outline: none;
 }
 
+/* Every Text and TextInput has dir="auto". */
+#root [dir='auto'] {
+  zoom: var(--font-scale);
+}
+
+#root input {
+  min-height: calc(44px / var(--font-scale)) !important;
+}
+
 .keyboard {
   position: fixed;
   inset: auto 0 0;
   display: grid;
   place-items: center;
-  background: light-dark(#d6d6d2, #2e2e31);
-  color: light-dark(#555552, #a9a9a6);
+  background: rgb(128 128 128 / 24%);
+  color: #808080;
   font: 13px Inter-Regular;
 }
 

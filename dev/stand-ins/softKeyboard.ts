@@ -2,10 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { SoftKeyboard } from '../../src/platform/SoftKeyboard';
 
 /** A keyboard of heightPx is shown while text has the focus. 0 stands for a hardware keyboard. */
-export const keyboardStore = createStore(() => ({
-  heightPx: Number(new URLSearchParams(location.search).get('keyboard')),
-  overlapPx: 0,
-}));
+export const keyboardStore = createStore(() => ({ heightPx: 0, overlapPx: 0 }));
 
 function isTextFocused(): boolean {
   const element = document.activeElement;

@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 import { Box } from './Box';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useFontScale } from './useFontScale';
+
+/** At the default text size. Segments that would be narrower wrap to a second row. */
+const MIN_SEGMENT_WIDTH_PX = 64;
 
 export interface Segment<Value> {
   value: Value;
@@ -21,6 +25,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const fontScale = useFontScale();
   return (
     <Box
       role="radiogroup"
@@ -37,13 +42,13 @@ export function SegmentedControl<Value extends string>({
             key={segment.value}
             role="radio"
             aria-checked={isSelected}
-            style={{ flexGrow: 1, padding: 3 }}
+            style={{ flexGrow: 1, flexBasis: MIN_SEGMENT_WIDTH_PX * fontScale, padding: 3 }}
             onPress={() => onChange(segment.value)}
           >
             <Box
               flexGrow={1}
               justifyContent="center"
-              padding="xxs"
+              paddingVertical="xxs"
               borderRadius="segment"
               backgroundColor={isSelected ? 'text' : 'transparent'}
             >

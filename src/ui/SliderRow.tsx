@@ -6,7 +6,7 @@ import type { NumberRange } from '../settings/ranges';
 import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { TOUCH_TARGET_PX, useColors } from './theme';
+import { DISABLED_OPACITY, TOUCH_TARGET_PX, useColors } from './theme';
 
 interface SliderRowProps {
   label: string;
@@ -31,20 +31,16 @@ export function SliderRow({
   onChange,
 }: SliderRowProps): ReactNode {
   const colors = useColors();
-  const labelColor = disabled ? 'textDimmed' : undefined;
-  const tintColor = disabled ? colors.textDimmed : colors.accent;
 
   function moveBySteps(stepCount: number): void {
     if (!disabled) onChange(value + stepCount * range.step);
   }
 
   return (
-    <Box paddingTop="s" paddingBottom="xxs">
+    <Box paddingTop="s" paddingBottom="xxs" opacity={disabled ? DISABLED_OPACITY : 1}>
       <Box aria-hidden flexDirection="row" gap="s" paddingHorizontal="m">
-        <Text flex={1} color={labelColor ?? 'text'}>
-          {label}
-        </Text>
-        <Text color={labelColor ?? 'textSecondary'}>{valueText}</Text>
+        <Text flex={1}>{label}</Text>
+        <Text color="textSecondary">{valueText}</Text>
       </Box>
       <Box flexDirection="row" alignItems="center" paddingHorizontal={hasStepper ? 'xxs' : 'm'}>
         {hasStepper && (
@@ -78,9 +74,9 @@ export function SliderRow({
               step={range.step}
               disabled={disabled}
               tapToSeek
-              minimumTrackTintColor={tintColor}
+              minimumTrackTintColor={colors.accent}
               maximumTrackTintColor={colors.separator}
-              thumbTintColor={tintColor}
+              thumbTintColor={colors.accent}
               onValueChange={onChange}
             />
           </Box>

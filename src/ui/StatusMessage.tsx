@@ -24,7 +24,7 @@ export function StatusMessage({ illustration, title, message, children }: Status
         </Text>
       </Box>
       {children && (
-        <Box gap="xs" marginTop="l" maxWidth="100%">
+        <Box gap="xs" marginTop="l" minWidth={140} maxWidth="100%">
           {children}
         </Box>
       )}

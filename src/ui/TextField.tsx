@@ -1,6 +1,6 @@
 import { useTheme } from '@shopify/restyle';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { Box } from './Box';
 import { MAX_FONT_SCALE, type Theme, TOUCH_TARGET_PX } from './theme';
 
@@ -46,6 +46,9 @@ export function TextField({
         disableFullscreenUI
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
+        // iOS draws the caret and a translucent selection in selectionColor. Android draws it opaque.
+        selectionColor={Platform.OS === 'ios' ? colors.accent : colors.selection}
+        selectionHandleColor={colors.accent}
         cursorColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {

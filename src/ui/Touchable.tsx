@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET_PX, useColors } from './theme';
+import { DISABLED_OPACITY, TOUCH_TARGET_PX, useColors } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 const PRESSED_OPACITY = 0.55;
-const DISABLED_OPACITY = 0.35;
 
 /** The base of every control: a 44 pt target with pressed, disabled and keyboard focus states. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {

@@ -11,6 +11,7 @@ export const ROW_HEIGHT_PX = 52;
 export const COLUMN_WIDTH_PX = 600;
 /** Interface text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
+export const DISABLED_OPACITY = 0.4;
 export const TRANSITION = { duration: 200, easing: Easing.out(Easing.cubic) };
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.12)';
 

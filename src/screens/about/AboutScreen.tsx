@@ -36,7 +36,7 @@ function AppIcon(): ReactNode {
       borderRadius="card"
       style={{ backgroundColor: PALETTES.paper.accent }}
     >
-      <AppMark size={56} textColor={PALETTES.paper.onAccent} caretColor={PALETTES.paper.currentMatch} />
+      <AppMark size={76} textColor={PALETTES.paper.onAccent} caretColor={PALETTES.paper.currentMatch} />
     </Box>
   );
 }

@@ -9,6 +9,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { getPaletteId } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useFontScale } from '../../ui/useFontScale';
 import { useEnvironment, useSettings } from '../shared/environment';
 import { SelectionRing } from './SelectionRing';
 
@@ -25,6 +26,7 @@ function ThemeSwatch({ themeId, isSelected }: { themeId: ThemeId; isSelected: bo
     <Box
       aria-hidden
       minHeight={56}
+      marginHorizontal="xxs"
       alignItems="center"
       justifyContent="center"
       borderRadius="card"
@@ -62,16 +64,24 @@ function ThemeSwatch({ themeId, isSelected }: { themeId: ThemeId; isSelected: bo
 export function ThemeSection(): ReactNode {
   const { settings } = useEnvironment();
   const { theme } = useSettings();
+  const isTextLarge = useFontScale() > 1.3;
 
   return (
     <Section title="Theme">
-      <Box role="radiogroup" aria-label="Theme" flexDirection="row" flexWrap="wrap" gap="xs">
+      <Box
+        role="radiogroup"
+        aria-label="Theme"
+        flexDirection="row"
+        flexWrap="wrap"
+        rowGap="s"
+        style={{ marginHorizontal: -4 }}
+      >
         {THEME_IDS.map((themeId) => (
           <Touchable
             key={themeId}
             role="radio"
             aria-checked={themeId === theme}
-            style={{ flexGrow: 1, gap: 6, justifyContent: 'flex-start' }}
+            style={{ width: isTextLarge ? '50%' : '25%', gap: 6, justifyContent: 'flex-start' }}
             onPress={() => settings.updateSettings({ theme: themeId })}
           >
             <ThemeSwatch themeId={themeId} isSelected={themeId === theme} />

@@ -18,6 +18,7 @@ import { GuideMarker } from './GuideMarker';
 import { KeyboardBar } from './KeyboardBar';
 import { LoadState } from './LoadState';
 import { Toast } from './Toast';
+import { TopEdgeFade } from './TopEdgeFade';
 import { useEditorFocus } from './useEditorFocus';
 import { useEditorShortcuts } from './useEditorShortcuts';
 import { useKeyboardOverlap } from './useKeyboardOverlap';
@@ -70,6 +71,7 @@ export function Editor({ session }: { session: DocumentSession }): ReactNode {
           />
         </Box>
         {configuration.typewriter && !isFindOpen && <GuideMarker textWidthPx={configuration.textWidthPx} />}
+        <TopEdgeFade />
         {!isOpen && <LoadState session={session} />}
         <EditorChrome
           session={session}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import type { DocumentSession } from '../../document/DocumentSession';
-import type { SessionState } from '../../document/sessionState';
 import { Box } from '../../ui/Box';
 import { Fade } from '../../ui/Fade';
 import { EditorBanner } from './EditorBanner';
@@ -19,11 +18,6 @@ interface EditorChromeProps {
   onTopOverlayChange(heightPx: number): void;
 }
 
-function needsAttention(state: SessionState): boolean {
-  if (state.phase !== 'open') return true;
-  return state.readOnlyReason !== null || ['error', 'conflict'].includes(state.saveState.status);
-}
-
 /** The controls that are drawn over the page and fade while the user writes. */
 export function EditorChrome({
   session,
@@ -31,8 +25,7 @@ export function EditorChrome({
   isWordCountShown,
   onTopOverlayChange,
 }: EditorChromeProps): ReactNode {
-  const isPinned = useStore(session.store, needsAttention);
-  const isVisible = useChromeVisibility(find) || isPinned;
+  const isVisible = useChromeVisibility(session, find);
   const safeArea = useSafeAreaInsets();
 
   return (
@@ -60,7 +53,14 @@ export function EditorChrome({
             pointerEvents: 'none',
           }}
         >
-          <Box paddingHorizontal="s" paddingVertical="xxs" borderRadius="round" backgroundColor="surface">
+          <Box
+            paddingHorizontal="s"
+            paddingVertical="xxs"
+            borderRadius="round"
+            borderWidth={StyleSheet.hairlineWidth}
+            borderColor="separator"
+            backgroundColor="background"
+          >
             <WordCount />
           </Box>
         </Fade>

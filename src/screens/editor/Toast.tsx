@@ -45,7 +45,7 @@ export function Toast(): ReactNode {
     <Animated.View
       entering={FadeIn.duration(TRANSITION.duration)}
       exiting={FadeOut.duration(TRANSITION.duration)}
-      style={{ position: 'absolute', left: 0, right: 0, bottom: 48, pointerEvents: 'none' }}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: 72, pointerEvents: 'none' }}
     >
       <Box
         role="alert"

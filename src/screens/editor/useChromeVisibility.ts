@@ -1,18 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { DocumentSession } from '../../document/DocumentSession';
+import type { SessionState } from '../../document/sessionState';
 import { useEnvironment, useSettings } from '../shared/environment';
 import { useEditorEvents } from '../shared/useEditorEvents';
 import type { FindController } from './find/FindController';
 
 const AUTO_HIDE_DELAY_MS = 3000;
 
-/** Typing and opening Find hide the top bar. A tap or pointer movement shows it. */
-export function useChromeVisibility(find: FindController): boolean {
+function needsAttention(state: SessionState): boolean {
+  if (state.phase !== 'open') return true;
+  return state.readOnlyReason !== null || ['error', 'conflict'].includes(state.saveState.status);
+}
+
+/** Typing and opening Find hide the top bar. A tap, a pointer movement or a new file name shows it. */
+export function useChromeVisibility(session: DocumentSession, find: FindController): boolean {
   const { editorBridge, services } = useEnvironment();
   const { chromeHidden } = useSettings();
+  const isPinned = useStore(session.store, needsAttention);
   const isOnTop = useIsFocused();
   const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
-  // The number of taps and pointer movements since the bar was hidden. Each restarts the auto-hide timer.
+  // The number of requests to show the bar since it was hidden. Each restarts the auto-hide timer.
   const [showCount, setShowCount] = useState(chromeHidden ? 0 : 1);
 
   useEditorEvents(editorBridge, (event) => {
@@ -28,6 +37,14 @@ export function useChromeVisibility(find: FindController): boolean {
     [find],
   );
 
+  useEffect(
+    () =>
+      session.store.subscribe(({ reference }, previousState) => {
+        if (reference.displayName !== previousState.reference.displayName) setShowCount((count) => count + 1);
+      }),
+    [session],
+  );
+
   useEffect(() => {
     if (!chromeHidden || showCount === 0) return;
     const timer = setTimeout(() => setShowCount(0), AUTO_HIDE_DELAY_MS);
@@ -36,5 +53,5 @@ export function useChromeVisibility(find: FindController): boolean {
 
   useEffect(() => services.screenReader.subscribe(setIsScreenReaderEnabled), [services]);
 
-  return showCount > 0 || isScreenReaderEnabled || !isOnTop;
+  return showCount > 0 || isPinned || isScreenReaderEnabled || !isOnTop;
 }

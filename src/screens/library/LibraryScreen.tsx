@@ -40,7 +40,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
           <LibraryBanners />
           {recents.length === 0 ? (
             <StatusMessage
-              illustration={<AppMark size={106} textColor={colors.text} caretColor={colors.accent} />}
+              illustration={<AppMark size={140} textColor={colors.text} caretColor={colors.accent} />}
               title="No recent documents."
               message="Create or open a plain text file."
             />

@@ -5,8 +5,8 @@ import Replace from 'lucide-react-native/icons/replace';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
-import { Box } from '../../../ui/Box';
-import { Column } from '../../../ui/Column';
+import { Box, type BoxProps } from '../../../ui/Box';
+
 import { IconButton } from '../../../ui/IconButton';
 import { Separator } from '../../../ui/Separator';
 import { Text } from '../../../ui/Text';
@@ -17,7 +17,17 @@ import { formatNumber } from '../../shared/formatting';
 import { useAndroidBack } from '../../shared/useAndroidBack';
 import type { FindController } from './FindController';
 import { QueryField } from './QueryField';
-import { ReplaceRow } from './ReplaceRow';
+import { ReplaceControls } from './ReplaceControls';
+
+/** The rows stack on a phone, and share a line in landscape, where height is scarce. */
+const FIELD_ROW_PROPS: BoxProps = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  flexGrow: 1000,
+  flexShrink: 1,
+  flexBasis: 340,
+  paddingVertical: 'xxs',
+};
 
 interface FindBarProps {
   find: FindController;
@@ -40,8 +50,15 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
   return (
     <Box role="toolbar" aria-label="Find" backgroundColor="chrome" style={{ paddingBottom: bottomInsetPx }}>
       <Separator />
-      <Column paddingTop="xs" paddingLeft="s" paddingRight="xxs">
-        <Box flexDirection="row" alignItems="center">
+      <Box
+        flexDirection="row"
+        flexWrap="wrap"
+        columnGap="m"
+        paddingTop="xxs"
+        paddingLeft="s"
+        paddingRight="xxs"
+      >
+        <Box {...FIELD_ROW_PROPS}>
           <QueryField find={find} />
           <IconButton
             label="Previous match"
@@ -59,8 +76,20 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
           />
           <IconButton label="Close Find" icon={X} onPress={returnToEditor} />
         </Box>
-        {isReplaceShown && !isReadOnly && <ReplaceRow hasMatches={hasMatches} />}
-        <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="xxs">
+        {isReplaceShown && !isReadOnly && (
+          <Box {...FIELD_ROW_PROPS}>
+            <ReplaceControls hasMatches={hasMatches} />
+          </Box>
+        )}
+        <Box
+          flexGrow={1}
+          flexShrink={1}
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          alignSelf="center"
+          columnGap="xxs"
+        >
           <ToggleChip
             label="Match case"
             icon={CaseSensitive}
@@ -81,7 +110,7 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
             </Text>
           )}
         </Box>
-      </Column>
+      </Box>
     </Box>
   );
 }

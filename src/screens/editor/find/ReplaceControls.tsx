@@ -4,7 +4,7 @@ import { TextButton } from '../../../ui/TextButton';
 import { TextField } from '../../../ui/TextField';
 import { useEnvironment } from '../../shared/environment';
 
-export function ReplaceRow({ hasMatches }: { hasMatches: boolean }): ReactNode {
+export function ReplaceControls({ hasMatches }: { hasMatches: boolean }): ReactNode {
   const { sendCommand } = useEnvironment().editorBridge;
   const [replacement, setReplacement] = useState('');
 
@@ -13,7 +13,7 @@ export function ReplaceRow({ hasMatches }: { hasMatches: boolean }): ReactNode {
   }
 
   return (
-    <Box flexDirection="row" alignItems="center" paddingTop="xxs">
+    <>
       <Box flex={1} marginRight="s">
         <TextField
           label="Replace with"
@@ -31,6 +31,6 @@ export function ReplaceRow({ hasMatches }: { hasMatches: boolean }): ReactNode {
         disabled={!hasMatches}
         onPress={() => sendCommand({ type: 'replaceAllMatches', replacement })}
       />
-    </Box>
+    </>
   );
 }
