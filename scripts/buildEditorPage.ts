@@ -1,11 +1,14 @@
-import { createHash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
+import { compress } from 'wawoff2';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const FONT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/fonts');
+const FONT_CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/.cache/editor-fonts');
 
 /** The WebView of iOS 15.1, and an Android System WebView that was last updated in 2021. */
 const BROWSER_TARGETS = ['safari15.1', 'chrome90'];
@@ -25,14 +28,32 @@ async function bundleScript(): Promise<string> {
   return outputFiles.map((file) => file.text).join('');
 }
 
-async function createFontFaceRule(fileName: string): Promise<string> {
-  const base64 = await readFile(path.join(FONT_DIRECTORY, fileName), 'base64');
-  return `@font-face{font-family:"${path.parse(fileName).name}";src:url(data:font/ttf;base64,${base64})}`;
+/** WOFF2 halves the page's start time. Compressing takes seconds, so the result is cached by content. */
+async function compressFont(font: Buffer): Promise<Buffer> {
+  const cachePath = path.join(
+    FONT_CACHE_DIRECTORY,
+    `${createHash('sha256').update(font).digest('hex')}.woff2`,
+  );
+  if (!existsSync(cachePath)) {
+    await mkdir(FONT_CACHE_DIRECTORY, { recursive: true });
+    // Test workers build the page at the same time. The rename keeps them from reading a partial file.
+    const temporaryPath = `${cachePath}.${randomUUID()}`;
+    await writeFile(temporaryPath, Buffer.from(await compress(font)));
+    await rename(temporaryPath, cachePath);
+  }
+  return readFile(cachePath);
 }
 
 async function createFontFaceRules(): Promise<string> {
   const fileNames = (await readdir(FONT_DIRECTORY)).filter((fileName) => fileName.endsWith('-Regular.ttf'));
-  return (await Promise.all(fileNames.map(createFontFaceRule))).join('\n');
+  const rules: string[] = [];
+  // One font at a time, because compress returns a view of memory that its next call overwrites.
+  for (const fileName of fileNames) {
+    const font = await compressFont(await readFile(path.join(FONT_DIRECTORY, fileName)));
+    const url = `data:font/woff2;base64,${font.toString('base64')}`;
+    rules.push(`@font-face{font-family:"${path.parse(fileName).name}";src:url(${url})}`);
+  }
+  return rules.join('\n');
 }
 
 function createContentSecurityPolicy(script: string): string {
