@@ -24,8 +24,9 @@ const services: Services = {
 
 /** On the phone, pressing a control never takes the focus from the text. */
 function keepTextFocused(event: MouseEvent): void {
-  if (event.target instanceof Element && event.target.closest('#root [tabindex]:not(input)'))
+  if (event.target instanceof Element && event.target.closest('#root [tabindex]:not(input)')) {
     event.preventDefault();
+  }
 }
 
 // For the browser's console and the end-to-end tests.

@@ -5,8 +5,9 @@ const listeners = new Set<(action: ShortcutAction) => void>();
 function getShortcutAction(event: KeyboardEvent): ShortcutAction | null {
   if (event.isComposing) return null;
   if (event.key === 'Escape') return 'escape';
-  if (event.key === 'Enter' && event.shiftKey && event.target instanceof HTMLInputElement)
+  if (event.key === 'Enter' && event.shiftKey && event.target instanceof HTMLInputElement) {
     return 'shiftReturn';
+  }
   if (!event.metaKey && !event.ctrlKey) return null;
 
   const key = event.key.toLowerCase();

@@ -26,8 +26,9 @@ export function setKeyboardHeight(heightPx: number): void {
 
 /** Focus events do not cross an iframe's boundary, so each window needs listeners. */
 export function listenForFocus(target: Window): void {
-  for (const eventType of ['focusin', 'focusout', 'pagehide'])
+  for (const eventType of ['focusin', 'focusout', 'pagehide']) {
     target.addEventListener(eventType, updateKeyboard);
+  }
 }
 
 export const softKeyboard: SoftKeyboard = {

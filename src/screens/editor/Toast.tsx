@@ -28,8 +28,9 @@ export function Toast(): ReactNode {
   useEffect(
     () =>
       storage.statusStore.subscribe(({ failure }, previousState) => {
-        if (failure && !previousState.failure)
+        if (failure && !previousState.failure) {
           setToast({ message: 'The app can’t keep recovery copies or versions right now.' });
+        }
       }),
     [storage],
   );

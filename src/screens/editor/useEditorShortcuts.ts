@@ -30,8 +30,9 @@ function runShortcut(
       break;
     case 'findNext':
     case 'findPrevious':
-      if (isDocumentOpen && revealEditor(environment))
+      if (isDocumentOpen && revealEditor(environment)) {
         find.stepMatch(action === 'findNext' ? 'forward' : 'backward');
+      }
       break;
     case 'shiftReturn':
       if (find.store.getState().isOpen) find.stepMatch('backward');

@@ -43,8 +43,9 @@ export async function applyLoadFailureChoice(
       return openDocument(environment, reference);
     case 'locate': {
       const locatedReference = await pickDocument(environment);
-      if (locatedReference)
+      if (locatedReference) {
         await presentSession(environment, workspace.relocateDocument(reference, locatedReference));
+      }
     }
   }
 }
