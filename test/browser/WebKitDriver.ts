@@ -60,6 +60,7 @@ async function startDisplayServer(): Promise<{ displayServer: ChildProcess; disp
 /** Drives WebKitGTK on a virtual display. Needs the Debian packages webkit2gtk-driver and xvfb. */
 export class WebKitDriver implements BrowserDriver {
   private readonly server = new HtmlServer();
+  private totalWheelDistancePx = 0;
 
   private constructor(
     private readonly displayServer: ChildProcess,
@@ -131,10 +132,13 @@ export class WebKitDriver implements BrowserDriver {
     return this.session.actions().release().perform();
   }
 
-  async scrollWheel({ x, y }: Point, deltaYPx: number): Promise<void> {
-    await this.session.actions().scroll(Math.round(x), Math.round(y), 0, deltaYPx).perform();
-    // Otherwise WebKit subtracts this distance from that of the next scroll.
-    await this.session.actions().clear();
+  scrollWheel({ x, y }: Point, deltaYPx: number): Promise<void> {
+    // WebKit scrolls by the difference between this action's distance and the previous action's.
+    this.totalWheelDistancePx += deltaYPx;
+    return this.session
+      .actions()
+      .scroll(Math.round(x), Math.round(y), 0, this.totalWheelDistancePx)
+      .perform();
   }
 
   async close(): Promise<void> {
