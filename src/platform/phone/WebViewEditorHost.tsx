@@ -1,6 +1,6 @@
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 import editorPage from '../../../generated/editorPage.json';
 import type { EditorHostProps } from '../Services';
 
@@ -9,6 +9,9 @@ const SOURCE = { html: editorPage.html };
 
 // A URL outside originWhitelist is opened in the browser, so all are listed and isEditorPage refuses them.
 const ORIGIN_WHITELIST = ['*'];
+
+// Android accepts only an array, and iOS warns about a new array in each render.
+const DATA_DETECTOR_TYPES: WebViewProps['dataDetectorTypes'] = ['none'];
 
 function isEditorPage(request: { url: string }): boolean {
   return request.url === 'about:blank';
@@ -43,7 +46,7 @@ export function WebViewEditorHost({ ref, onMessage }: EditorHostProps): ReactNod
       originWhitelist={ORIGIN_WHITELIST}
       onShouldStartLoadWithRequest={isEditorPage}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={DATA_DETECTOR_TYPES}
       fraudulentWebsiteWarningEnabled={false}
       cacheEnabled={false}
       domStorageEnabled={false}
