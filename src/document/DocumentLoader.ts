@@ -35,7 +35,7 @@ export class DocumentLoader {
   async loadDocument(): Promise<DocumentErrorCode | null> {
     const { fileQueues } = this.context;
     const { documentKey } = this.reference;
-    if (this.previousKey !== documentKey) await fileQueues.getQueue(this.previousKey).waitForUnlock();
+    if (this.previousKey !== documentKey) await fileQueues.waitForQueuedTasks(this.previousKey);
     const queue = fileQueues.getQueue(documentKey);
     return queue.runExclusive(async () => {
       const readResult = this.isCancelled ? 'offline' : await this.readFile();

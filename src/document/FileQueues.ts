@@ -10,6 +10,11 @@ export class FileQueues {
     return queue;
   }
 
+  /** Tasks that are queued later are not awaited, so two queues that wait for each other cannot deadlock. */
+  waitForQueuedTasks(documentKey: string): Promise<void> {
+    return this.getQueue(documentKey).runExclusive(() => undefined);
+  }
+
   /** Lets a session keep its queue when its file gets another documentKey. */
   assignQueue(documentKey: string, queue: Mutex): void {
     this.queues.set(documentKey, queue);

@@ -85,18 +85,19 @@ export class FileSynchronizer {
     });
   }
 
-  /** Continues in the empty file that createDocument returned. */
-  async switchFile(reference: DocumentReference): Promise<void> {
+  /** Continues in the empty file that createDocument returned. Joins the queues synchronously. */
+  switchFile(reference: DocumentReference): Promise<void> {
     const { fileQueues, recovery, library } = this.context;
     const { documentKey } = reference;
-    // Waiting inside this.queue could deadlock with a session that waits for this one.
-    await fileQueues.getQueue(documentKey).waitForUnlock();
-    await this.queue.runExclusive(async () => {
+    const earlierTasks = fileQueues.waitForQueuedTasks(documentKey);
+    // A session that opens the new file from now on has to wait for the write.
+    fileQueues.assignQueue(documentKey, this.queue);
+    return this.queue.runExclusive(async () => {
+      await earlierTasks;
       const previousReference = this.draft.reference;
       if (documentKey !== previousReference.documentKey) {
         await recovery.archiveDrafts(await recovery.findDrafts([documentKey]), documentKey);
       }
-      fileQueues.assignQueue(documentKey, this.queue);
       this.draft.reference = reference;
       this.draft.fileState = createFileState(EMPTY_CONTENT_HASH, null);
       this.setFailure(null);

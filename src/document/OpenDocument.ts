@@ -126,7 +126,8 @@ export class OpenDocument {
       await this.recorder.recordDraft('periodic');
       const reference = await this.context.documentAccess.createDocument(this.draft.reference.displayName);
       if (!reference) return;
-      await this.file.switchFile(reference);
+      // If the document was closed while the dialog was open, the new file needs its own close.
+      await Promise.all([this.file.switchFile(reference), this.isClosed && this.closeDocument()]);
     } finally {
       this.isSavingAs = false;
     }
@@ -137,7 +138,7 @@ export class OpenDocument {
       this.onStateChange();
     }
     if (this.chosenEditingMode) this.setEditingMode(this.chosenEditingMode);
-    await (this.isClosed ? this.closeDocument() : this.writePosition());
+    await this.writePosition();
   }
 
   async resolveConflict(choice: ConflictChoice): Promise<void> {

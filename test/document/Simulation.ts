@@ -73,6 +73,19 @@ export class Simulation {
     this.device.remainingCallCount = callCount;
   }
 
+  /** The next write stores byteCount bytes, and the process dies before it learns the outcome. */
+  scheduleKillDuringWrite(byteCount) {
+    this.setWriteFault({ truncateToByteCount: byteCount });
+    const { device } = this;
+    const writeSpy = jest.spyOn(device.access, 'writeDocument').mockImplementation((request) => {
+      writeSpy.mockRestore();
+      const writing = device.access.writeDocument(request);
+      this.setWriteFault(null);
+      device.remainingCallCount = -1;
+      return writing;
+    });
+  }
+
   advanceTime(durationMs) {
     return advanceTime(durationMs);
   }

@@ -5,7 +5,7 @@ import { Simulation } from './Simulation';
 
 installDeviceHooks();
 
-const RUN_COUNT = getRunCount(150);
+const RUN_COUNT = getRunCount(200);
 const TIMEOUT_PER_RUN_MS = 2000;
 
 const errorCode = fc.constantFrom(
@@ -54,6 +54,7 @@ const step = fc.oneof(
   defineStep('killWebView', 1),
   defineStep('killProcess', 1),
   defineStep('scheduleProcessKill', 2, fc.nat(8)),
+  defineStep('scheduleKillDuringWrite', 1, fc.nat(60)),
 );
 
 test(

@@ -1,4 +1,5 @@
 import {
+  advanceTime,
   createDevice,
   FILE_NAME,
   flushPromises,
@@ -97,6 +98,33 @@ test('keeps the text recoverable if the write fails', async () => {
   await device.launchApp();
 
   expect(device.listRecoveredNames()).toEqual(['copy.txt']);
+});
+
+test('finishes before another session reads the new file', async () => {
+  const { device, session, page } = await openDocumentFixture('one');
+  device.access.setFault('write', { delayMs: 100 });
+  page.appendText(' two');
+  void session.saveDocument();
+  void saveAs(device, session, 'copy.txt');
+  await flushPromises();
+
+  const opening = device.openFile('copy.txt');
+  await advanceTime(200);
+
+  expect((await opening).page.text).toBe('one two');
+});
+
+test('leaves no journal if the document was closed while the dialog was open', async () => {
+  const { device, session } = await openDocumentFixture('one');
+  jest.spyOn(device.access, 'createDocument').mockImplementation(async () => {
+    await device.workspace.closeDocument();
+    return device.access.createFile('copy.txt');
+  });
+
+  await session.saveAs();
+
+  expect(device.readFile('copy.txt')).toBe('one');
+  expect(await device.countRows('journals')).toBe(0);
 });
 
 test('does not reload its own file while the dialog has emptied it', async () => {
