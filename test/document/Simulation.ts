@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { replayJournal } from '../../src/document/recovery/replayJournal';
 import { joinChunks } from '../../src/document/text/fileText';
-import { advanceTime, connectPage, FILE_NAME, flushPromises } from './fixtures';
+import { FakeEditorPage } from '../fakes/FakeEditorPage';
+import { advanceTime, FILE_NAME, flushPromises } from './fixtures';
 
 function findTokens(text) {
   return text.match(/<\w+>/g) ?? [];
@@ -52,7 +53,21 @@ export class Simulation {
     const fileName = [...this.fileNames].reverse()[fileIndex % this.fileNames.size];
     if (this.editor) this.closeDocument();
     const session = this.device.workspace.openDocument(this.device.access.getReference(fileName));
-    this.editor = { session, ...connectPage(session), isPaused: false };
+    this.connectEditor(session);
+  }
+
+  connectEditor(session) {
+    const page = new FakeEditorPage((event) => session.handleEditorEvent(event));
+    const disconnect = session.connectEditor((command) => {
+      // A page with paused messages can load this text and replace it within one step.
+      if (command.type === 'loadDocument') this.markShown(command.text);
+      page.receiveCommand(command);
+    });
+    this.editor = { session, page, disconnect, isPaused: false };
+  }
+
+  markShown(text) {
+    findTokens(text).forEach((token) => this.protectedTokens.delete(token));
   }
 
   closeDocument() {
@@ -131,7 +146,7 @@ export class Simulation {
     if (!this.editor?.isPaused && this.device.remainingCallCount >= 0) {
       this.inFlightTokens.splice(0).forEach((token) => this.requiredTokens.add(token));
     }
-    findTokens(this.editor?.page.text ?? '').forEach((token) => this.protectedTokens.delete(token));
+    this.markShown(this.editor?.page.text ?? '');
     if (this.pendingKeepMineCount > 0) this.protectedTokens.clear();
   }
 
@@ -191,7 +206,7 @@ const EDITOR_ACTIONS = {
   killWebView(simulation, { session, disconnect }) {
     disconnect();
     simulation.inFlightTokens = [];
-    simulation.editor = { session, ...connectPage(session), isPaused: false };
+    simulation.connectEditor(session);
   },
   enterBackground(_simulation, { session }) {
     void session.saveDocument();
