@@ -1,17 +1,16 @@
 import { cursorCharLeft, cursorCharRight, redo, undo } from '@codemirror/commands';
 import { EditorView } from '@codemirror/view';
 import { clamp } from 'es-toolkit';
-
 import type { DocumentCommand, EditorCommand } from '../editor-protocol/commands';
 import type { EditorConfiguration } from '../editor-protocol/configuration';
 import { setConfiguration } from './configuration';
 import { createEditorState, type DocumentOptions } from './createEditorState';
-import { getSequenceNumber, postFullText } from './editEvents';
+import { insertTab } from './editing/indentation';
+import { getSequenceNumber, postFullText } from './events/editEvents';
+import { getPosition } from './events/positionEvents';
+import { postEvent } from './events/postEvent';
 import { handleFindCommand } from './find';
 import { postHeadings } from './headings';
-import { insertTab } from './indentation';
-import { getPosition } from './positionEvents';
-import { postEvent } from './postEvent';
 
 type ReloadCommand = Extract<DocumentCommand, { type: 'reloadDocument' }>;
 type ViewCommand = Exclude<EditorCommand, { type: 'configure' | 'loadDocument' | 'reloadDocument' }>;

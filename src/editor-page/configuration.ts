@@ -1,5 +1,4 @@
 import { type EditorState, StateEffect, StateField } from '@codemirror/state';
-
 import type { EditorConfiguration } from '../editor-protocol/configuration';
 
 export const setConfiguration = StateEffect.define<EditorConfiguration>();

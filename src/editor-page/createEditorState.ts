@@ -2,23 +2,22 @@ import { history } from '@codemirror/commands';
 import { EditorState, type Extension, Text } from '@codemirror/state';
 import { EditorView, placeholder } from '@codemirror/view';
 import { clamp } from 'es-toolkit';
-
 import type { EditorPosition } from '../editor-protocol/commands';
 import type { EditorConfiguration } from '../editor-protocol/configuration';
+import { focusHighlight } from './appearance/focusHighlight';
+import { paragraphDirection } from './appearance/paragraphDirection';
+import { theme } from './appearance/theme';
 import { configurationField } from './configuration';
-import { createEditEvents } from './editEvents';
-import { editFilter } from './editFilter';
+import { editFilter } from './editing/editFilter';
+import { inputAttributes } from './editing/inputAttributes';
+import { keyBindings } from './editing/keyBindings';
+import { createEditEvents } from './events/editEvents';
+import { pointerEvents } from './events/pointerEvents';
+import { positionEvents } from './events/positionEvents';
+import { statusEvents } from './events/statusEvents';
 import { findExtension } from './find';
-import { focusHighlight } from './focusHighlight';
-import { inputAttributes } from './inputAttributes';
-import { keyBindings } from './keyBindings';
-import { paragraphDirection } from './paragraphDirection';
-import { pointerEvents } from './pointerEvents';
-import { positionEvents } from './positionEvents';
 import { createScrolling } from './scrolling';
 import { statisticsExtension } from './statistics';
-import { statusEvents } from './statusEvents';
-import { theme } from './theme';
 
 export interface DocumentOptions {
   loadId: number;

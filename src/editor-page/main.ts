@@ -1,7 +1,6 @@
 import { EditorView } from '@codemirror/view';
-
 import { CommandHandler } from './CommandHandler';
-import { postEvent } from './postEvent';
+import { postEvent } from './events/postEvent';
 
 // With the EditContext API, some Android keyboards crash or lose Select All. CodeMirror reads this switch
 // but does not declare it.

@@ -1,5 +1,4 @@
 import { type Browser, type CDPSession, chromium, type Page } from '@playwright/test';
-
 import { findChromium } from '../../scripts/findChromium';
 import { type BrowserDriver, type Point, WINDOW_SIZE } from './BrowserDriver';
 import { HtmlServer } from './HtmlServer';

@@ -1,11 +1,9 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-
 import { type Actions, Builder, Key, type WebDriver } from 'selenium-webdriver';
 import { DriverService } from 'selenium-webdriver/remote';
 import which from 'which';
-
 import { type BrowserDriver, type Point, WINDOW_SIZE } from './BrowserDriver';
 import { HtmlServer } from './HtmlServer';
 

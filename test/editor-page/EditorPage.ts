@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import type { EditorCommand, EditorPosition } from '../../src/editor-protocol/commands';
 import type { EditorConfiguration } from '../../src/editor-protocol/configuration';
 import type { EditorEvent } from '../../src/editor-protocol/events';

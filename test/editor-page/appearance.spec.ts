@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-
 import type { EditorPage } from './EditorPage';
 import { expect, test } from './fixtures';
 import { LINE_HEIGHT_PX } from './layout';

@@ -1,6 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { once } from 'es-toolkit';
-
 import { buildEditorPage } from '../../scripts/buildEditorPage';
 import type { BrowserDriver, EngineName } from '../browser/BrowserDriver';
 import { launchBrowser } from '../browser/launchBrowser';

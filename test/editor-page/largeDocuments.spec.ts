@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-
 import type { TextParts } from './EditorPage';
 import { expect, test } from './fixtures';
 import { expectCaretTop, GUIDE_TOP_PX, scrollManually } from './layout';

@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-
 import type { Point } from '../browser/BrowserDriver';
 import type { EditorPage } from './EditorPage';
 

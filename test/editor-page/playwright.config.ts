@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-
 import type { EngineName } from '../browser/BrowserDriver';
 
 export default defineConfig<object, { engineName: EngineName }>({

@@ -1,7 +1,7 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../editor-protocol/limits';
-import { postEvent } from '../postEvent';
+import { postEvent } from '../events/postEvent';
 import { planReplaceAll } from './planReplaceAll';
 import type { Match, SearchPattern } from './SearchPattern';
 import { hasUniformLineEndings } from './uniformLineEndings';

@@ -1,5 +1,5 @@
 import type { EditorView } from '@codemirror/view';
-import { postEvent } from '../postEvent';
+import { postEvent } from '../events/postEvent';
 import { findHeadings } from './findHeadings';
 
 export function postHeadings(view: EditorView): void {

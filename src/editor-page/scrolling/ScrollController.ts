@@ -1,6 +1,5 @@
 import { EditorSelection } from '@codemirror/state';
 import type { EditorView, PluginValue, ViewUpdate } from '@codemirror/view';
-
 import { getConfiguration } from '../configuration';
 import { isFollowingCaret, setFollowingCaret } from './followingState';
 import { chooseCaretTopPx, getTextTopPx, type ScrollReason } from './geometry';

@@ -1,5 +1,4 @@
 import { clamp } from 'es-toolkit';
-
 import type { EditorConfiguration } from '../../editor-protocol/configuration';
 import { getLineHeightPx } from '../configuration';
 

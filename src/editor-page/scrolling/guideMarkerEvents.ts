@@ -1,8 +1,7 @@
 import type { Extension } from '@codemirror/state';
 import { type EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
-
 import type { GuideMarker } from '../../editor-protocol/events';
-import { createStatePoster } from '../createStatePoster';
+import { createStatePoster } from '../events/createStatePoster';
 import { isFollowingCaret } from './followingState';
 import { getGeometry } from './linePosition';
 

@@ -1,7 +1,6 @@
 import type { Extension } from '@codemirror/state';
 import { ViewPlugin } from '@codemirror/view';
-
-import { observeTaps } from '../observeTaps';
+import { observeTaps } from '../events/observeTaps';
 import { followingField } from './followingState';
 import { guideMarkerEvents } from './guideMarkerEvents';
 import { longLineField } from './longLines';

@@ -1,6 +1,5 @@
 import { EditorSelection, type SelectionRange } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
 import { getConfiguration, getLineHeightPx } from '../configuration';
 import { computeGeometry, getTextTopPx, type PageGeometry } from './geometry';
 import { setReadingOffset } from './longLines';

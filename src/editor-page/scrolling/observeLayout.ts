@@ -1,6 +1,5 @@
 import type { EditorState, Extension } from '@codemirror/state';
 import { type EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
-
 import { getConfiguration } from '../configuration';
 
 /** Omits the settings that never move text, such as the colors. */

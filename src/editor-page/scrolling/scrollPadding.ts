@@ -1,6 +1,5 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
 import type { EditorConfiguration } from '../../editor-protocol/configuration';
 import { configurationField, getConfiguration, getLineHeightPx } from '../configuration';
 

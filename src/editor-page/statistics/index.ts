@@ -3,7 +3,7 @@ import { type EditorView, type PluginValue, ViewPlugin, type ViewUpdate } from '
 import { sumBy } from 'es-toolkit';
 import type { Statistics } from '../../editor-protocol/events';
 import { runInSlices } from '../../text/runInSlices';
-import { createStatePoster } from '../createStatePoster';
+import { createStatePoster } from '../events/createStatePoster';
 import {
   addChanges,
   type Chunk,

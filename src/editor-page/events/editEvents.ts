@@ -1,6 +1,5 @@
 import { type EditorState, type Extension, Facet, StateField } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
 import { postEvent } from './postEvent';
 
 const loadIdFacet = Facet.define<number, number>({ combine: ([loadId]) => loadId ?? 0 });

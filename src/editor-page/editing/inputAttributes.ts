@@ -1,8 +1,7 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
-import type { EditingMode } from '../editor-protocol/configuration';
-import { configurationField, getConfiguration } from './configuration';
+import type { EditingMode } from '../../editor-protocol/configuration';
+import { configurationField, getConfiguration } from '../configuration';
 
 // iOS applies smart punctuation only while spellcheck is on.
 const MODE_ATTRIBUTES: Record<EditingMode, Record<string, string>> = {

@@ -1,4 +1,4 @@
-import type { EditorEvent } from '../editor-protocol/events';
+import type { EditorEvent } from '../../editor-protocol/events';
 import { postEvent } from './postEvent';
 
 /** Returns a function that posts an event unless it equals the previous event passed to that function. */

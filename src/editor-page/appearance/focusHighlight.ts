@@ -1,10 +1,9 @@
 import type { EditorState, Extension } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
-
-import { getConfiguration } from './configuration';
-import { isFindOpen } from './find';
+import { getConfiguration } from '../configuration';
+import { isFindOpen } from '../find';
+import { isFollowingCaret } from '../scrolling/followingState';
 import { findSentence } from './findSentence';
-import { isFollowingCaret } from './scrolling/followingState';
 
 const dimmedText = Decoration.mark({ class: 'cm-dimmed-text' });
 

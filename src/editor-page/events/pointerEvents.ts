@@ -1,6 +1,5 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
 import { observeTaps } from './observeTaps';
 import { postEvent } from './postEvent';
 

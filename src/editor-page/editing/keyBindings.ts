@@ -1,7 +1,6 @@
 import { defaultKeymap, historyKeymap } from '@codemirror/commands';
 import type { Extension } from '@codemirror/state';
 import { keymap } from '@codemirror/view';
-
 import { insertLineBreak, insertTab, removeIndentation } from './indentation';
 
 // The app handles Escape, Mod-F, Mod-G and Mod-S. Of these, defaultKeymap binds only Escape.

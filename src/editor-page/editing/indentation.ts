@@ -1,8 +1,7 @@
 import type { EditorState, Line, TransactionSpec } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
 import { range } from 'es-toolkit';
-
-import { getConfiguration } from './configuration';
+import { getConfiguration } from '../configuration';
 import { detectIndentUnit } from './detectIndentUnit';
 
 function isCodeMode(state: EditorState): boolean {

@@ -1,11 +1,10 @@
 import type { Extension } from '@codemirror/state';
 import { type EditorView, ViewPlugin, type ViewUpdate } from '@codemirror/view';
 import { debounce } from 'es-toolkit';
-
-import type { EditorPosition } from '../editor-protocol/commands';
+import type { EditorPosition } from '../../editor-protocol/commands';
+import { findFirstVisibleOffset } from '../scrolling/linePosition';
 import { createStatePoster } from './createStatePoster';
 import { getLoadId } from './editEvents';
-import { findFirstVisibleOffset } from './scrolling/linePosition';
 
 const POSITION_DELAY_MS = 200;
 
@@ -33,7 +32,7 @@ export const positionEvents: Extension = ViewPlugin.define(
       scroll() {
         this.schedulePost();
       },
-      // The app blurs the editor before it leaves the screen, where a delayed event would be lost.
+      // The app blurs the editor under a sheet or dialog, which can close the document before the delay ends.
       blur() {
         this.schedulePost.flush();
       },

@@ -1,5 +1,4 @@
 import { Text } from '@codemirror/state';
-
 import { detectIndentUnit } from './detectIndentUnit';
 
 test.each([

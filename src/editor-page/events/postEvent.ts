@@ -1,4 +1,4 @@
-import type { EditorEvent } from '../editor-protocol/events';
+import type { EditorEvent } from '../../editor-protocol/events';
 
 declare global {
   interface Window {

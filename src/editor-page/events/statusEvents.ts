@@ -1,8 +1,7 @@
 import { redoDepth, undoDepth } from '@codemirror/commands';
 import type { EditorState, Extension } from '@codemirror/state';
 import { ViewPlugin } from '@codemirror/view';
-
-import type { EditorStatus } from '../editor-protocol/events';
+import type { EditorStatus } from '../../editor-protocol/events';
 import { createStatePoster } from './createStatePoster';
 
 function getStatus(state: EditorState): EditorStatus {

@@ -6,9 +6,8 @@ import {
   type Transaction,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
-import { MAX_DOCUMENT_BYTE_COUNT } from '../editor-protocol/limits';
-import { postEvent } from './postEvent';
+import { MAX_DOCUMENT_BYTE_COUNT } from '../../editor-protocol/limits';
+import { postEvent } from '../events/postEvent';
 
 /** A NUL makes a file reopen read-only, and UTF-8 cannot encode an unpaired surrogate. */
 const UNSAVABLE_CODE_UNIT = /[\0\ud800-\udfff]/gu;

@@ -1,8 +1,7 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-
-import type { EditorConfiguration } from '../editor-protocol/configuration';
-import { configurationField, getConfiguration, getLineHeightPx } from './configuration';
+import type { EditorConfiguration } from '../../editor-protocol/configuration';
+import { configurationField, getConfiguration, getLineHeightPx } from '../configuration';
 
 /** Absorbs rounding in glyph advances, so that a column of exactly 80 characters holds all 80. */
 const COLUMN_TOLERANCE_PX = 1;
