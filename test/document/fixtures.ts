@@ -19,8 +19,6 @@ export function disposeDevices() {
 
 /** Call once at the top of a test file. */
 export function installDeviceHooks() {
-  // The first test of a file also compiles SQLite's WebAssembly.
-  jest.setTimeout(60_000);
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'performance'] }));
   afterEach(disposeDevices);
 }
