@@ -22,7 +22,10 @@ const PACKAGES_WITH_BUILD_TOOLS = ['react-native', 'react-native-worklets'];
 
 /** Joins the hard-wrapped lines of each paragraph, so that the text can wrap to a phone's width. */
 function readLicenseText(filePath: string): string {
-  const paragraphs = readFileSync(filePath, 'utf8').replace(/^[-=]+\s*$/gm, '').trim().split(/\n\s*\n/);
+  const paragraphs = readFileSync(filePath, 'utf8')
+    .replace(/^[-=]+\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 

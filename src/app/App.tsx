@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,11 +11,14 @@ import { CrashScreen } from './CrashScreen';
 import { Navigation } from './Navigation';
 import { subscribeToAppState } from './subscribeToAppState';
 
+// Android mounts App again when it recreates the activity. The open session and the database outlive that.
+const getEnvironment = memoize(createEnvironment);
+
 export function App({ services }: { services: Services }): ReactNode {
   const [environment, setEnvironment] = useState<Environment | null>(null);
 
   useEffect(() => {
-    void createEnvironment(services).then(setEnvironment);
+    void getEnvironment(services).then(setEnvironment);
   }, [services]);
 
   useEffect(() => (environment ? subscribeToAppState(environment.workspace) : undefined), [environment]);

@@ -15,7 +15,7 @@ export function Navigation(): ReactNode {
   const { navigation, workspace, services } = environment;
   const colors = useColors();
   const [isReady, setIsReady] = useState(false);
-  // A session already exists when the error boundary mounts the navigation again.
+  // A session already exists after a render error, or if Android has recreated the activity.
   const [initialState] = useState(() =>
     workspace.store.getState().session
       ? { index: 1, routes: [{ name: 'Library' }, { name: 'Editor' }] }

@@ -20,7 +20,7 @@ import { useColors } from '../ui/theme';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
-// An overlay fades itself in. It closes without a native animation, so that a system picker can follow at once.
+// Overlay has its own fade.
 const OVERLAY_OPTIONS: NativeStackNavigationOptions = { presentation: 'transparentModal', animation: 'none' };
 
 export function RootStack(): ReactNode {

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Box } from './Box';
 import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useInitialFocus } from './useInitialFocus';
+
+/** Below this height, as on a phone in landscape, the dialog is wider and has two buttons in a row. */
+const SHORT_WINDOW_HEIGHT_PX = 500;
 
 export interface DialogAction<Choice extends string = string> {
   choice: Choice;
@@ -27,6 +30,8 @@ interface DialogProps extends DialogContent {
 
 export function Dialog({ title, message, actions, dismissLabel, onClose }: DialogProps): ReactNode {
   const titleRef = useInitialFocus();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT_PX;
+  const buttonStyle = { flexGrow: 1, flexBasis: isWindowShort ? '40%' : '100%' } as const;
   return (
     <Overlay onDismiss={() => onClose(null)}>
       <Box flex={1} alignItems="center" justifyContent="center" padding="xl" pointerEvents="box-none">
@@ -36,7 +41,7 @@ export function Dialog({ title, message, actions, dismissLabel, onClose }: Dialo
           aria-label={title}
           flexShrink={1}
           width="100%"
-          maxWidth={380}
+          maxWidth={isWindowShort ? 520 : 380}
           borderRadius="dialog"
           overflow="hidden"
           backgroundColor="surfaceRaised"
@@ -49,14 +54,23 @@ export function Dialog({ title, message, actions, dismissLabel, onClose }: Dialo
               <Text variant="detail" marginBottom="s">
                 {message}
               </Text>
-              {actions.map(({ choice, label, variant }) => (
-                <Button key={choice} label={label} variant={variant} onPress={() => onClose(choice)} />
-              ))}
-              <Button
-                label={dismissLabel}
-                variant={actions.length === 0 ? 'primary' : 'secondary'}
-                onPress={() => onClose(null)}
-              />
+              <Box flexDirection="row" flexWrap="wrap" gap="xs">
+                {actions.map(({ choice, label, variant }) => (
+                  <Button
+                    key={choice}
+                    label={label}
+                    variant={variant}
+                    style={buttonStyle}
+                    onPress={() => onClose(choice)}
+                  />
+                ))}
+                <Button
+                  label={dismissLabel}
+                  variant={actions.length === 0 ? 'primary' : 'secondary'}
+                  style={buttonStyle}
+                  onPress={() => onClose(null)}
+                />
+              </Box>
             </Box>
           </ScrollView>
         </Box>

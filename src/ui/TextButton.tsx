@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Box } from './Box';
 import { Text } from './Text';
 import type { ColorRole } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,9 +18,11 @@ export function TextButton({
 }: TextButtonProps): ReactNode {
   return (
     <Touchable {...props}>
-      <Text variant={variant} color={color} paddingHorizontal="xs" textAlign="center">
-        {label}
-      </Text>
+      <Box paddingHorizontal="xs">
+        <Text variant={variant} color={color} textAlign="center">
+          {label}
+        </Text>
+      </Box>
     </Touchable>
   );
 }

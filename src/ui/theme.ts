@@ -13,7 +13,6 @@ export const COLUMN_WIDTH_PX = 600;
 export const MAX_FONT_SCALE = 2;
 export const DISABLED_OPACITY = 0.4;
 export const TRANSITION = { duration: 200, easing: Easing.out(Easing.cubic) };
-export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.12)';
 
 const baseTheme = createTheme({
   colors: {

@@ -25,7 +25,7 @@ function ThemeSwatch({ themeId, isSelected }: { themeId: ThemeId; isSelected: bo
   return (
     <Box
       aria-hidden
-      minHeight={56}
+      paddingVertical="s"
       marginHorizontal="xxs"
       alignItems="center"
       justifyContent="center"
@@ -44,7 +44,12 @@ function ThemeSwatch({ themeId, isSelected }: { themeId: ThemeId; isSelected: bo
           <Polygon points="10,2.5 10,10 5,10" fill={PALETTES.systemDark.background} />
         </Svg>
       )}
-      <Text variant="title" fontFamily={TYPEFACES.literata.fontFamily} style={{ color: palette.text }}>
+      <Text
+        variant="title"
+        lineHeight={32}
+        fontFamily={TYPEFACES.literata.fontFamily}
+        style={{ color: palette.text }}
+      >
         Aa
       </Text>
       {isSelected ? (

@@ -44,6 +44,7 @@ export function Editor({ session }: { session: DocumentSession }): ReactNode {
   const safeArea = useSafeAreaInsets();
   const [topOverlayPx, setTopOverlayPx] = useState(TOUCH_TARGET_PX);
   const isKeyboardShown = keyboardOverlapPx > 0;
+  const isSheetOpen = sheetHeightPx > 0;
   const bottomInsetPx = isKeyboardShown ? 0 : safeArea.bottom;
 
   const configuration = useEditorConfiguration({
@@ -54,7 +55,7 @@ export function Editor({ session }: { session: DocumentSession }): ReactNode {
     sheetPx: Math.max(0, sheetHeightPx - keyboardOverlapPx),
   });
   const connectSession = useSessionConnection(session);
-  useEditorFocus(find);
+  useEditorFocus(find, isKeyboardShown);
   useEditorShortcuts(session, find);
   usePreventRemove(isUnprotected, async ({ data }) => {
     if (await confirmLeaving(environment)) environment.navigation.dispatch(data.action);
@@ -63,7 +64,8 @@ export function Editor({ session }: { session: DocumentSession }): ReactNode {
   return (
     <Screen>
       <Box flex={1} overflow="hidden">
-        <Box flex={1} aria-hidden={!isOpen}>
+        {/* Without collapsable, a change of aria-hidden would move the WebView to another native parent. */}
+        <Box flex={1} collapsable={false} aria-hidden={!isOpen}>
           <EditorSurface
             bridge={environment.editorBridge}
             configuration={configuration}
@@ -76,13 +78,13 @@ export function Editor({ session }: { session: DocumentSession }): ReactNode {
         <EditorChrome
           session={session}
           find={find}
-          isWordCountShown={isOpen && !isKeyboardShown && !isFindOpen}
+          isWordCountShown={isOpen && !isKeyboardShown && !isFindOpen && !isSheetOpen}
           onTopOverlayChange={setTopOverlayPx}
         />
         <Toast />
       </Box>
       {isFindOpen && <FindBar find={find} isReadOnly={isReadOnly} bottomInsetPx={bottomInsetPx} />}
-      {isKeyboardShown && !isFindOpen && !isReadOnly && sheetHeightPx === 0 && (
+      {isKeyboardShown && !isFindOpen && !isReadOnly && !isSheetOpen && (
         <KeyboardBar editingMode={editingMode} />
       )}
       <Box height={keyboardOverlapPx} />

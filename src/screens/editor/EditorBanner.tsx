@@ -8,7 +8,6 @@ import type { OpenSessionState } from '../../document/sessionState';
 import { Banner, type BannerProps } from '../../ui/Banner';
 import { Box } from '../../ui/Box';
 import { Column } from '../../ui/Column';
-import { FLOATING_SHADOW } from '../../ui/theme';
 import { useEnvironment } from '../shared/environment';
 import { WRITE_ERROR_CAUSES } from '../shared/errorMessages';
 import type { RootNavigation } from '../shared/routes';
@@ -75,10 +74,10 @@ export function EditorBanner({ session }: { session: DocumentSession }): ReactNo
   const banner = state.phase === 'open' && describeBanner(state, session, navigation);
   if (!banner) return null;
   return (
-    <Column paddingHorizontal="s" paddingTop="xs">
-      <Box borderRadius="card" style={{ boxShadow: FLOATING_SHADOW }}>
+    <Box backgroundColor="chrome">
+      <Column paddingHorizontal="s" paddingVertical="xs">
         <Banner {...banner} />
-      </Box>
-    </Column>
+      </Column>
+    </Box>
   );
 }

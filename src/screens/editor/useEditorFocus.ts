@@ -1,17 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useEnvironment } from '../shared/environment';
 import { focusEditor } from '../shared/focusEditor';
 import { useEditorEvents } from '../shared/useEditorEvents';
 import type { FindController } from './find/FindController';
 
-/** Focuses the page when the document opens, and hides the keyboard and Find under a sheet or dialog. */
-export function useEditorFocus(find: FindController): void {
+/**
+ * Focuses the page when the document opens. A sheet or dialog hides the keyboard and Find, and closing it
+ * brings the keyboard back.
+ */
+export function useEditorFocus(find: FindController, isKeyboardShown: boolean): void {
   const environment = useEnvironment();
   const { editorBridge } = environment;
   const isOnTop = useIsFocused();
   const hasLoadedRef = useRef(false);
+  const wasKeyboardShownRef = useRef(false);
 
   useEditorEvents(editorBridge, (event) => {
     if (event.type !== 'documentLoaded' || hasLoadedRef.current) return;
@@ -19,10 +23,16 @@ export function useEditorFocus(find: FindController): void {
     if (isOnTop) focusEditor(environment);
   });
 
-  useEffect(() => {
-    if (isOnTop) return;
+  const releaseFocus = useEffectEvent(() => {
+    wasKeyboardShownRef.current = isKeyboardShown;
     find.closeFind();
     editorBridge.sendCommand({ type: 'blurEditor' });
     Keyboard.dismiss();
-  }, [isOnTop, find, editorBridge]);
+  });
+
+  const restoreFocus = useEffectEvent(() => {
+    if (wasKeyboardShownRef.current && !find.store.getState().isOpen) focusEditor(environment);
+  });
+
+  useEffect(() => (isOnTop ? restoreFocus() : releaseFocus()), [isOnTop]);
 }

@@ -46,9 +46,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactNode
             />
           ) : (
             <>
-              <Text role="heading" variant="captionStrong" paddingHorizontal="l" paddingTop="xxs">
-                Recent
-              </Text>
+              <Box paddingHorizontal="l" paddingTop="xxs">
+                <Text role="heading" variant="captionStrong">
+                  Recent
+                </Text>
+              </Box>
               {recents.map((recent) => (
                 <RecentRow key={recent.reference.documentKey} recent={recent} />
               ))}

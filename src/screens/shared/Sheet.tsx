@@ -26,7 +26,7 @@ export function Sheet({ title, onBack, children }: SheetProps): ReactNode {
         <Box width={36} height={5} alignSelf="center" borderRadius="round" backgroundColor="separator" />
         <Column flexDirection="row" alignItems="center" paddingLeft={onBack ? 'xxs' : 'l'} paddingRight="s">
           {onBack && <IconButton label="Back" icon={ChevronLeft} color="accent" onPress={onBack} />}
-          <Text role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle" flex={1}>
+          <Text role="heading" variant="heading" numberOfLines={2} flex={1}>
             {title}
           </Text>
           <TextButton label="Done" variant="heading" onPress={navigation.goBack} />

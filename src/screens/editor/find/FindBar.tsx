@@ -4,18 +4,20 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Replace from 'lucide-react-native/icons/replace';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Box, type BoxProps } from '../../../ui/Box';
-
 import { IconButton } from '../../../ui/IconButton';
 import { Separator } from '../../../ui/Separator';
 import { Text } from '../../../ui/Text';
 import { ToggleChip } from '../../../ui/ToggleChip';
+import { useFontScale } from '../../../ui/useFontScale';
 import { useEnvironment } from '../../shared/environment';
 import { focusEditor } from '../../shared/focusEditor';
 import { formatNumber } from '../../shared/formatting';
 import { useAndroidBack } from '../../shared/useAndroidBack';
 import type { FindController } from './FindController';
+import { MatchCounter } from './MatchCounter';
 import { QueryField } from './QueryField';
 import { ReplaceControls } from './ReplaceControls';
 
@@ -29,6 +31,9 @@ const FIELD_ROW_PROPS: BoxProps = {
   paddingVertical: 'xxs',
 };
 
+/** At the default text size. In a narrower window, the counter would leave no room for the query. */
+const MIN_WIDTH_FOR_COUNTER_PX = 360;
+
 interface FindBarProps {
   find: FindController;
   isReadOnly: boolean;
@@ -40,6 +45,7 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
   const { caseSensitive, result } = useStore(find.store);
   const [isReplaceShown, setIsReplaceShown] = useState(false);
   const hasMatches = result !== null && result.matchCount > 0;
+  const isCounterInField = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_COUNTER_PX;
   useAndroidBack(() => find.closeFind());
 
   function returnToEditor(): void {
@@ -54,12 +60,12 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
         flexDirection="row"
         flexWrap="wrap"
         columnGap="m"
-        paddingTop="xxs"
+        paddingVertical="xxs"
         paddingLeft="s"
         paddingRight="xxs"
       >
         <Box {...FIELD_ROW_PROPS}>
-          <QueryField find={find} />
+          <QueryField find={find} trailing={isCounterInField && <MatchCounter result={result} />} />
           <IconButton
             label="Previous match"
             icon={ChevronUp}
@@ -104,11 +110,12 @@ export function FindBar({ find, isReadOnly, bottomInsetPx }: FindBarProps): Reac
               onChange={setIsReplaceShown}
             />
           )}
-          {result?.isCapped && (
-            <Text variant="caption" flexGrow={1} textAlign="right" paddingRight="xs">
-              Showing first {formatNumber(result.matchCount)}
-            </Text>
-          )}
+          <Box flexGrow={1} alignItems="flex-end" paddingRight="xs">
+            {!isCounterInField && <MatchCounter result={result} />}
+            {result?.isCapped && (
+              <Text variant="caption">Showing first {formatNumber(result.matchCount)}</Text>
+            )}
+          </Box>
         </Box>
       </Box>
     </Box>

@@ -2,24 +2,19 @@ import Search from 'lucide-react-native/icons/search';
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import type { FindResult } from '../../../editor-protocol/events';
 import { Box } from '../../../ui/Box';
 import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
-import { formatNumber } from '../../shared/formatting';
 import type { FindController } from './FindController';
 
-function formatCounter({ currentIndex, matchCount }: FindResult): string {
-  return matchCount === 0 ? 'No matches' : `${formatNumber(currentIndex + 1)} of ${formatNumber(matchCount)}`;
+interface QueryFieldProps {
+  find: FindController;
+  trailing: ReactNode;
 }
 
-export function QueryField({ find }: { find: FindController }): ReactNode {
-  const { query, result, focusRequestCount } = useStore(find.store);
+export function QueryField({ find, trailing }: QueryFieldProps): ReactNode {
+  const { query, focusRequestCount } = useStore(find.store);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const counter = result && formatCounter(result);
-  useAnnouncement(counter);
   useEffect(() => inputRef.current?.focus(), [focusRequestCount]);
 
   return (
@@ -35,11 +30,7 @@ export function QueryField({ find }: { find: FindController }): ReactNode {
         onChangeText={(text) => find.updateQuery({ query: text })}
         onSubmitEditing={() => find.stepMatch('forward')}
         leading={<Icon icon={Search} size={18} />}
-        trailing={
-          <Text role="status" variant="caption" maxWidth="55%" textAlign="right">
-            {counter}
-          </Text>
-        }
+        trailing={trailing}
       />
     </Box>
   );
