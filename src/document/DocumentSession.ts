@@ -13,16 +13,19 @@ import type { SessionState } from './sessionState';
 
 export type { ConflictChoice };
 
+let sessionCount = 0;
+
 /**
  * One opening of one document, from its load to its close. Commands do nothing unless the phase is open, and
  * reject only where noted.
  */
 export class DocumentSession {
+  readonly id = ++sessionCount;
   /** A keystroke updates it only if the save state changes. */
   readonly store: StoreApi<SessionState>;
   private readonly loader: DocumentLoader;
   private readonly lease: DocumentLease;
-  private loading: Promise<void>;
+  private readonly loading: Promise<void>;
   private document: OpenDocument | null = null;
   private page: { sendCommand: (command: DocumentCommand) => void } | null = null;
   private isClosed = false;
@@ -45,13 +48,6 @@ export class DocumentSession {
   /** Resolves when the phase is no longer loading. */
   whenLoaded(): Promise<void> {
     return this.loading;
-  }
-
-  retryLoad(): void {
-    const { phase, reference } = this.store.getState();
-    if (phase !== 'failed' || this.isClosed) return;
-    this.loading = this.loadDocument();
-    this.store.setState({ phase: 'loading', reference }, true);
   }
 
   /** Call after each ready event of the page. Returns the function that disconnects it. */

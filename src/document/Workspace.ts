@@ -58,6 +58,14 @@ export class Workspace {
     return this.context.library.removeRecent(documentKey);
   }
 
+  /** Turns the recovered text of reference into a version, so that it is no longer offered or restored. */
+  async dismissRecoveredText({ documentKey, bookmark }: DocumentReference): Promise<void> {
+    const { recovery, library } = this.context;
+    await recovery.archiveDrafts(await recovery.findDrafts([documentKey]), documentKey);
+    await library.refreshLists();
+    await library.releaseUnusedBookmarks([bookmark]);
+  }
+
   private replaceSession(reference: DocumentReference, previousKey: string): DocumentSession {
     void this.store.getState().session?.closeSession();
     const session = new DocumentSession(this.context, reference, previousKey);

@@ -78,15 +78,14 @@ describe('loading', () => {
     expect(session.store.getState()).toMatchObject({ phase: 'failed', errorCode: 'tooLarge' });
   });
 
-  test('succeeds on retryLoad once the file is available', async () => {
+  test('succeeds on a second attempt once the file is available', async () => {
     const device = await createDevice();
     device.writeFile('one');
     device.access.setFault('read', { code: 'offline' });
-    const { session, page } = await device.openFile();
+    await device.openFile();
 
     device.access.setFault('read', null);
-    session.retryLoad();
-    await session.whenLoaded();
+    const { page } = await device.openFile();
 
     expect(page.text).toBe('one');
   });

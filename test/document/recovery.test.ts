@@ -48,6 +48,17 @@ describe('after a crash', () => {
     expect([page.text, device.readFile()]).toEqual(['one two', 'one two']);
   });
 
+  test('dismissed text leaves the library and becomes a version', async () => {
+    const device = await crashWithUnsavedText();
+
+    await device.workspace.dismissRecoveredText(device.access.getReference(FILE_NAME));
+
+    expect(device.listRecoveredNames()).toEqual([]);
+    const { session, page } = await device.openFile();
+    expect(page.text).toBe('one');
+    expect(await readVersions(session)).toContainEqual(['conflictMine', 'one two']);
+  });
+
   test('a file that changed meanwhile is a conflict', async () => {
     const device = await crashWithUnsavedText();
     device.writeFile('theirs');

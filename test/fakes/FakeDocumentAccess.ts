@@ -77,10 +77,10 @@ export class FakeDocumentAccess implements DocumentAccess {
     return this.getReference(unusedName);
   }
 
-  /** Renames a file. Its bookmarks follow it, as on iOS. */
+  /** Renames a file. Its bookmarks follow it, as on iOS, or with hasEqualBookmarks go stale, as on Android. */
   renameFile(fileName: string, newFileName: string): void {
     fs.renameSync(this.resolvePath(fileName), this.resolvePath(newFileName));
-    this.renamedFileNames.set(fileName, newFileName);
+    if (!this.hasEqualBookmarks) this.renamedFileNames.set(fileName, newFileName);
   }
 
   /** Sets the user's choice in the next pickDocument or createDocument. null cancels. */

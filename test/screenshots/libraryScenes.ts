@@ -21,6 +21,15 @@ async function seedRecents({ app, files }, recents = RECENTS) {
   await app.launchApp();
 }
 
+async function leaveUnsavedText({ app, files }) {
+  await seedRecents({ app, files });
+  await openStory(app);
+  files.access.setFault('write', { code: 'diskFull' });
+  await app.typeText('A');
+  await app.pressTopBarButton('Back');
+  await app.getText('Unsaved writing was recovered').waitFor();
+}
+
 async function openAbout(app) {
   await app.pressButton('Menu');
   await app.page.getByRole('menuitem', { name: 'About and privacy' }).click();
@@ -50,13 +59,10 @@ export const LIBRARY_SCENES: Scenes = {
     await seedRecents(context);
     await context.app.getButton(/^Morning pages/).click({ delay: 800 });
   },
-  'library-recovered-text': async (context) => {
-    await seedRecents(context);
-    await openStory(context.app);
-    context.files.access.setFault('write', { code: 'diskFull' });
-    await context.app.typeText('A');
-    await context.app.pressTopBarButton('Back');
-    await context.app.getText('Unsaved writing was recovered').waitFor();
+  'library-recovered-text': leaveUnsavedText,
+  'library-dismiss-recovered-text': async (context) => {
+    await leaveUnsavedText(context);
+    await context.app.pressButton('Dismiss…');
   },
   'library-storage-failure': async ({ app }) => {
     await app.executeSql('PRAGMA user_version = 1000');

@@ -7,7 +7,7 @@ export const SNAPSHOT_REASON_LABELS: Record<SnapshotReason, string> = {
   largeDeletion: 'Before a large deletion',
   replaceAll: 'Before Replace All',
   reload: 'Before another app’s change',
-  conflictMine: 'Yours, before loading theirs',
+  conflictMine: 'Your unsaved writing',
   conflictTheirs: 'Changed by another app',
   restore: 'Before restoring a version',
   interruptedWrite: 'Left by an interrupted save',

@@ -41,6 +41,16 @@ test('leaves without a question if the journal holds the unsaved text', async ()
   expect(await screen.findByText('Unsaved writing was recovered')).toBeOnTheScreen();
 });
 
+test('recovered text can be dismissed in the Library', async () => {
+  await failSave('notFound');
+  await pressButton('Back');
+
+  await pressButton('Dismiss…');
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Unsaved writing was recovered')).toBeNull();
+});
+
 test('asks before leaving if neither the file nor the journal holds the text', async () => {
   await failSave('diskFull', { isJournalWritable: false });
 

@@ -2,16 +2,31 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { DocumentReference } from '../../platform/DocumentAccess';
 import { Banner } from '../../ui/Banner';
 import { Box } from '../../ui/Box';
-import { useEnvironment } from '../shared/environment';
+import { type Environment, useEnvironment } from '../shared/environment';
 import { formatRelativeTime } from '../shared/formatting';
 import { openDocument } from '../shared/openingActions';
+import { showDialog } from '../shared/showDialog';
 
 const STORAGE_FAILURE_TITLES = {
   open: 'The app couldn’t open its own storage',
   write: 'The app couldn’t write to its own storage',
 };
+
+async function confirmDismissal(
+  { navigation, workspace }: Environment,
+  reference: DocumentReference,
+): Promise<void> {
+  const choice = await showDialog(navigation, {
+    title: 'Dismiss the recovered writing?',
+    message: `It won’t be saved to ${reference.displayName}. It moves to that file’s Version history, which you can reach only while the file exists.`,
+    actions: [{ choice: 'dismiss', label: 'Dismiss', variant: 'destructive' }],
+    dismissLabel: 'Keep it',
+  });
+  if (choice === 'dismiss') await workspace.dismissRecoveredText(reference);
+}
 
 export function LibraryBanners(): ReactNode {
   const environment = useEnvironment();
@@ -36,7 +51,10 @@ export function LibraryBanners(): ReactNode {
           icon={LifeBuoy}
           title="Unsaved writing was recovered"
           message={`${reference.displayName}, ${formatRelativeTime(editedAt)}`}
-          actions={[{ label: 'Open', onPress: () => openDocument(environment, reference) }]}
+          actions={[
+            { label: 'Open', onPress: () => openDocument(environment, reference) },
+            { label: 'Dismiss…', onPress: () => confirmDismissal(environment, reference) },
+          ]}
         />
       ))}
     </Box>

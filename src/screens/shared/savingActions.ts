@@ -31,7 +31,7 @@ export async function confirmLeaving({ workspace, navigation }: Environment): Pr
   const choice = await showDialog(navigation, {
     title: 'Your latest writing isn’t saved anywhere',
     message:
-      'The file couldn’t be saved, and the app couldn’t keep a recovery copy. If you leave now, those changes are lost.',
+      'The file couldn’t be saved, and the app couldn’t keep a recovery copy. If you leave now, those changes are lost when the app closes.',
     actions: [
       { choice: 'saveAs', label: 'Save As…', variant: 'primary' },
       { choice: 'discard', label: 'Leave without saving', variant: 'destructive' },
