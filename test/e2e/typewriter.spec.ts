@@ -64,3 +64,19 @@ test('the caret line stays above the half-height Appearance sheet', async ({ app
 
   await expectLineTop(app, 'Line 1', (844 * 0.45) / 2);
 });
+
+test('the caret line stays at the guide when Find and the keyboard cover most of a small screen', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openText(createNumberedLines(300));
+  await expectLineTop(app, 'Line 1', 568 / 2);
+
+  await app.pressKeys('Control+f');
+  await app.setKeyboardHeight(253);
+
+  await expect(app.page.getByText('system keyboard')).toBeVisible();
+  const findBarBox = await page.getByRole('toolbar', { name: 'Find' }).boundingBox();
+  await expectLineTop(app, 'Line 1', findBarBox.y / 2);
+});
