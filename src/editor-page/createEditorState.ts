@@ -2,7 +2,7 @@ import { history } from '@codemirror/commands';
 import { EditorState, type Extension, Text } from '@codemirror/state';
 import { EditorView, placeholder } from '@codemirror/view';
 import { clamp } from 'es-toolkit';
-import type { EditorPosition } from '../editor-protocol/commands';
+import type { DocumentText, EditorPosition } from '../editor-protocol/commands';
 import type { EditorConfiguration } from '../editor-protocol/configuration';
 import { focusHighlight } from './appearance/focusHighlight';
 import { paragraphDirection } from './appearance/paragraphDirection';
@@ -15,14 +15,12 @@ import { createEditEvents } from './events/editEvents';
 import { pointerEvents } from './events/pointerEvents';
 import { positionEvents } from './events/positionEvents';
 import { statusEvents } from './events/statusEvents';
-import { findExtension } from './find';
+import { describeLineEndings, findExtension } from './find';
 import { createScrolling } from './scrolling';
 import { statisticsExtension } from './statistics';
 
-export interface DocumentOptions {
+export interface DocumentOptions extends DocumentText {
   loadId: number;
-  text: string;
-  isReadOnly: boolean;
   position: EditorPosition;
 }
 
@@ -45,7 +43,7 @@ function clampOffset(doc: Text, offset: number): number {
 }
 
 export function createEditorState(options: DocumentOptions, configuration: EditorConfiguration): EditorState {
-  const { loadId, text, isReadOnly, position } = options;
+  const { loadId, text, isReadOnly, lineBreak, position } = options;
   // Splitting at a string is several times faster than splitting at a regular expression.
   const doc = Text.of(text.split(text.includes('\r') ? /\r\n?|\n/ : '\n'));
   return EditorState.create({
@@ -64,6 +62,7 @@ export function createEditorState(options: DocumentOptions, configuration: Edito
       createScrolling(clampOffset(doc, position.scrollOffset)),
       focusHighlight,
       findExtension,
+      describeLineEndings(text, doc, lineBreak),
       statisticsExtension,
       statusEvents,
       positionEvents,

@@ -1,4 +1,5 @@
 import { EditorView } from '@codemirror/view';
+import { CommandDecoder } from '../editor-protocol/commandMessages';
 import { CommandHandler } from './CommandHandler';
 import { postEvent } from './events/postEvent';
 
@@ -6,11 +7,15 @@ import { postEvent } from './events/postEvent';
 // but does not declare it.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
 
+const commandDecoder = new CommandDecoder();
 const commandHandler = new CommandHandler();
 
+function handleMessage(event: MessageEvent<string>): void {
+  const command = commandDecoder.decodeMessage(event.data);
+  if (command) commandHandler.handleCommand(command);
+}
+
 // iOS dispatches a message on window and Android on document. The capture phase of window sees both.
-window.addEventListener('message', (event) => commandHandler.handleCommand(JSON.parse(event.data)), {
-  capture: true,
-});
+window.addEventListener('message', handleMessage, { capture: true });
 
 postEvent({ type: 'ready' });

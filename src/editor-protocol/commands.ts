@@ -9,15 +9,22 @@ export interface EditorPosition {
   scrollOffset: number;
 }
 
-/** Text is sent without its byte order mark and with the file's own line endings. */
+export interface DocumentText {
+  /** Without its byte order mark, and with the file's own line endings. */
+  text: string;
+  isReadOnly: boolean;
+  /** What the app writes for an inserted line break. Without it, Replace All rewrites no line break. */
+  lineBreak?: string;
+}
+
 export type DocumentCommand =
   /** Replaces the page's state. The sequence numbers of loadId start at 1. Answered by documentLoaded. */
-  | { type: 'loadDocument'; loadId: number; text: string; isReadOnly: boolean; position: EditorPosition }
+  | ({ type: 'loadDocument'; loadId: number; position: EditorPosition } & DocumentText)
   /**
    * Like loadDocument, but keeps the position. Answered by reloadRefused, with nothing changed, if the
    * page has posted an edit after lastSequenceNumber.
    */
-  | { type: 'reloadDocument'; loadId: number; text: string; isReadOnly: boolean; lastSequenceNumber: number }
+  | ({ type: 'reloadDocument'; loadId: number; lastSequenceNumber: number } & DocumentText)
   /** Answered by fullText. */
   | { type: 'requestFullText' };
 

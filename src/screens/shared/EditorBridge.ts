@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { encodeCommand } from '../../editor-protocol/commandMessages';
 import type { EditorCommand } from '../../editor-protocol/commands';
 import type { EditorEvent, EditorStatus, GuideMarker, Statistics } from '../../editor-protocol/events';
 import type { EditorHostHandle } from '../../platform/Services';
@@ -29,7 +30,7 @@ export class EditorBridge {
   };
 
   readonly sendCommand = (command: EditorCommand): void => {
-    this.host?.postMessage(JSON.stringify(command));
+    for (const message of encodeCommand(command)) this.host?.postMessage(message);
   };
 
   readonly receiveMessage = (message: string): void => {
