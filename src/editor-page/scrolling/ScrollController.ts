@@ -35,6 +35,7 @@ export class ScrollController implements PluginValue {
   private animation: ScrollAnimation | null = null;
   /** The scroll offset at the end of the last frame. A scroll event with another offset is the user's. */
   private expectedScrollTop = 0;
+  private pageHeightPx = window.innerHeight;
   private frameId: number | null = null;
   private tapTimerId: number | null = null;
 
@@ -122,6 +123,10 @@ export class ScrollController implements PluginValue {
   }
 
   private runFrame(timeMs: number): void {
+    // The page can already have its new height in the frame before the resize event.
+    if (window.innerHeight !== this.pageHeightPx) this.pendingLayout ??= 'change';
+    this.pageHeightPx = window.innerHeight;
+
     const { view, pendingLayout, pendingReason } = this;
     if (pendingLayout) {
       this.pendingLayout = null;
