@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { build } from 'vite';
 
-export const VITE_CONFIG_PATH = path.join(__dirname, '../../dev/vite.config.mts');
+const VITE_CONFIG_PATH = path.join(__dirname, '../../dev/vite.config.mts');
 
 /** Playwright's global setup: builds the preview once, into PREVIEW_BUILD_DIRECTORY. Returns the teardown. */
 export default async function buildPreview() {
@@ -11,7 +11,6 @@ export default async function buildPreview() {
   process.env.PREVIEW_BUILD_DIRECTORY = outDir;
   await build({
     configFile: VITE_CONFIG_PATH,
-    configLoader: 'runner',
     logLevel: 'error',
     build: { outDir, emptyOutDir: true },
   });
