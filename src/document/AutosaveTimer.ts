@@ -1,5 +1,5 @@
-export const AUTOSAVE_IDLE_MS = 1000;
-export const AUTOSAVE_MAX_DELAY_MS = 5000;
+const AUTOSAVE_IDLE_MS = 1000;
+const AUTOSAVE_MAX_DELAY_MS = 5000;
 
 type Timer = ReturnType<typeof setTimeout>;
 

@@ -28,7 +28,6 @@ export class DocumentSession {
   private readonly loading: Promise<void>;
   private document: OpenDocument | null = null;
   private page: { sendCommand: (command: DocumentCommand) => void } | null = null;
-  private isClosed = false;
 
   /** Use Workspace.openDocument. previousKey differs from reference.documentKey after "Locate…". */
   constructor(
@@ -82,6 +81,7 @@ export class DocumentSession {
     await this.document?.saveAs();
   }
 
+  /** Rejects if a choice needs createDocument and that rejects. The conflict then remains. */
   async resolveConflict(choice: ConflictChoice): Promise<void> {
     await this.document?.resolveConflict(choice);
   }
@@ -113,7 +113,6 @@ export class DocumentSession {
 
   /** Use Workspace.closeDocument. The final save joins the file's queue synchronously. */
   async closeSession(): Promise<void> {
-    this.isClosed = true;
     this.loader.cancelLoad();
     await (this.document?.closeDocument() ?? this.loading);
     await this.context.library.releaseLease(this.lease);

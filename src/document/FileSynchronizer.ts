@@ -205,7 +205,16 @@ export class FileSynchronizer {
     if (isOwnText && hasUnsavedText(this.draft)) this.reportError('ioError');
   }
 
-  /** Resolves to null on failure, which is a save error if there is unsaved text or the file is gone. */
+  private handleReadError(errorCode: DocumentErrorCode): void {
+    const { draft } = this;
+    // The draft is the only copy of a deleted file's text, so the journal has to keep it.
+    if (errorCode === 'notFound' && draft.readOnlyReason === null) {
+      draft.fileState = { ...draft.fileState, savedSequenceNumber: null };
+    }
+    if (hasUnsavedText(draft)) this.reportError(errorCode);
+  }
+
+  /** Resolves to null on failure. */
   private async readFile(): Promise<DocumentContents | null> {
     const { documentAccess, fileQueues, library } = this.context;
     const { reference } = this.draft;
@@ -213,8 +222,7 @@ export class FileSynchronizer {
     try {
       contents = await documentAccess.readDocument(reference.bookmark, MAX_DOCUMENT_BYTE_COUNT);
     } catch (error) {
-      const errorCode = getErrorCode(error);
-      if (errorCode === 'notFound' || hasUnsavedText(this.draft)) this.reportError(errorCode);
+      this.handleReadError(getErrorCode(error));
       return null;
     }
     if (!isEqual(contents.reference, reference)) {

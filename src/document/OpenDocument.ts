@@ -122,8 +122,7 @@ export class OpenDocument {
     if (this.isSavingAs || this.draft.readOnlyReason === 'notUtf8') return;
     this.isSavingAs = true;
     try {
-      // If the dialog empties this document's own file, a saved text has no other copy until the write.
-      await this.recorder.recordDraft('periodic');
+      await this.recordBeforeSaveDialog();
       const reference = await this.context.documentAccess.createDocument(this.draft.reference.displayName);
       if (!reference) return;
       // If the document was closed while the dialog was open, the new file needs its own close.
@@ -150,8 +149,7 @@ export class OpenDocument {
     }
     // A file that is no longer UTF-8 is never overwritten, so keepMine then falls back to a copy.
     if (choice === 'keepMine' && (await this.file.overwriteFile())) return;
-    // If the dialog fails, the conflict remains and the user can choose again.
-    await this.saveAs().catch(() => undefined);
+    await this.saveAs();
   }
 
   setEditingMode(editingMode: EditingMode): void {
@@ -167,6 +165,15 @@ export class OpenDocument {
     );
     await this.replacer.restoreText(createFileText(storedText));
     await this.saveDocument();
+  }
+
+  /** The dialog empties this document's own file if the user chooses to replace it. */
+  private async recordBeforeSaveDialog(): Promise<void> {
+    if (this.file.getSaveState().status === 'conflict') {
+      const contents = await this.file.findExternalChange();
+      if (contents?.isUtf8) await this.recorder.recordFile('conflictTheirs', contents);
+    }
+    await this.recorder.recordDraft('periodic');
   }
 
   private applyEdit(changes: ChangeSetJson, isReplaceAll: boolean): void {

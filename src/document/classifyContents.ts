@@ -1,12 +1,12 @@
 import type { DocumentContents } from '../platform/DocumentAccess';
-import type { Draft } from './draft';
+import { type Draft, hasUnsavedText } from './draft';
 import { type FileText, joinChunks } from './text/fileText';
 
 export type ContentsKind =
+  /** The file holds the draft's unsaved text. */
+  | 'currentText'
   /** The file is as the app last read or wrote it. */
   | 'unchanged'
-  /** The file holds the draft's current text. */
-  | 'currentText'
   /** The pending write finished, but its result was not recorded. */
   | 'completedWrite'
   /** The file holds a prefix of the pending write. */
@@ -35,8 +35,8 @@ function isPrefix(contents: DocumentContents, fileText: FileText): boolean {
 /** Decides whose text a file holds. */
 export function classifyContents(contents: DocumentContents, draft: Draft): ContentsKind {
   const { contentHash, pendingRevision } = draft.fileState;
+  if (hasUnsavedText(draft) && isEqualText(contents, draft.revision.fileText)) return 'currentText';
   if (contents.contentHash === contentHash) return 'unchanged';
-  if (isEqualText(contents, draft.revision.fileText)) return 'currentText';
   if (pendingRevision && isEqualText(contents, pendingRevision.fileText)) return 'completedWrite';
   if (pendingRevision && isPrefix(contents, pendingRevision.fileText)) return 'interruptedWrite';
   return 'externalChange';

@@ -12,7 +12,7 @@ export interface Revision {
 export interface FileState {
   /** The hash of the file when the app last read or wrote it. */
   readonly contentHash: string;
-  /** The revision that has contentHash, or null if there is none. */
+  /** The revision that has contentHash, or null if there is none or the file was deleted. */
   readonly savedSequenceNumber: number | null;
   /** The text of a write that started and has not succeeded. The file may hold a prefix of it. */
   readonly pendingRevision: Revision | null;
