@@ -1,9 +1,9 @@
-import type { DocumentCommand, EditorPosition } from '../editor-protocol/commands';
+import type { DocumentCommand, DocumentText, EditorPosition } from '../editor-protocol/commands';
 import type { ChangeSetJson, EditEvent, EditorEvent } from '../editor-protocol/events';
 import type { Draft } from './draft';
 import { diffTexts, measureChanges } from './text/changeSets';
 import { type FileText, joinChunks } from './text/fileText';
-import { normalizeLineEndings } from './text/lineEndings';
+import { LINE_BREAKS, normalizeLineEndings } from './text/lineEndings';
 
 interface PendingReload {
   loadId: number;
@@ -15,6 +15,10 @@ interface PendingReload {
 
 /** Shared by all sessions, so that none of them accepts the events of another. */
 let lastLoadId = 0;
+
+function createDocumentText(fileText: FileText, isReadOnly: boolean): DocumentText {
+  return { text: joinChunks(fileText.chunks), isReadOnly, lineBreak: LINE_BREAKS[fileText.lineEnding] };
+}
 
 /** The app's side of the document protocol: it keeps one editor page and one open document in step. */
 export class EditorConnection {
@@ -55,8 +59,7 @@ export class EditorConnection {
       cursorOffset: Math.min(this.position.cursorOffset, fileText.normalizedLength),
       scrollOffset: Math.min(this.position.scrollOffset, fileText.normalizedLength),
     };
-    const text = joinChunks(fileText.chunks);
-    this.sendCommand({ type: 'loadDocument', loadId, text, isReadOnly, position });
+    this.sendCommand({ type: 'loadDocument', loadId, position, ...createDocumentText(fileText, isReadOnly) });
   }
 
   /**
@@ -71,8 +74,8 @@ export class EditorConnection {
       const loadId = ++lastLoadId;
       this.pendingReload = { loadId, lastSequenceNumber, commit, resolve };
       if (this.sendCommand) {
-        const text = joinChunks(fileText.chunks);
-        this.sendCommand({ type: 'reloadDocument', loadId, text, isReadOnly, lastSequenceNumber });
+        const documentText = createDocumentText(fileText, isReadOnly);
+        this.sendCommand({ type: 'reloadDocument', loadId, lastSequenceNumber, ...documentText });
       } else {
         this.finishReload(true);
       }

@@ -75,3 +75,12 @@ test('the edit of another session is ignored', async () => {
 
   expect(device.readFile('other.txt')).toBe('two');
 });
+
+test('the page is told the line break that the app writes', async () => {
+  const { session } = await openDocumentFixture('one\r\ntwo');
+  const sendCommand = jest.fn();
+
+  session.connectEditor(sendCommand);
+
+  expect(sendCommand).toHaveBeenCalledWith(expect.objectContaining({ lineBreak: '\r\n' }));
+});
