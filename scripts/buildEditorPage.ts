@@ -43,16 +43,23 @@ async function compressFont(font: Buffer): Promise<Buffer> {
   return readFile(cachePath);
 }
 
-async function createFontFaceRules(): Promise<string> {
+/** Returns the font in WOFF2 format. */
+export async function readFontAsBase64(fontFamily: string): Promise<string> {
+  const font = await readFile(path.join(FONT_DIRECTORY, `${fontFamily}.ttf`));
+  return (await compressFont(font)).toString('base64');
+}
+
+/** The fonts are data blocks, which the page's start does not parse. addFont decodes the one in use. */
+async function createFontElements(): Promise<string> {
   const fileNames = (await readdir(FONT_DIRECTORY)).filter((fileName) => fileName.endsWith('-Regular.ttf'));
-  const rules: string[] = [];
+  const elements: string[] = [];
   // One font at a time, because compress returns a view of memory that its next call overwrites.
-  for (const fileName of fileNames) {
-    const font = await compressFont(await readFile(path.join(FONT_DIRECTORY, fileName)));
-    const url = `data:font/woff2;base64,${font.toString('base64')}`;
-    rules.push(`@font-face{font-family:"${path.parse(fileName).name}";src:url(${url})}`);
+  for (const fontFamily of fileNames.map((fileName) => path.parse(fileName).name)) {
+    elements.push(
+      `<script type="font/woff2" id="${fontFamily}">${await readFontAsBase64(fontFamily)}</script>`,
+    );
   }
-  return rules.join('\n');
+  return elements.join('\n');
 }
 
 function createContentSecurityPolicy(script: string): string {
@@ -61,7 +68,6 @@ function createContentSecurityPolicy(script: string): string {
     "default-src 'none'",
     `script-src 'sha256-${scriptHash}'`,
     "style-src 'unsafe-inline'",
-    'font-src data:',
     "base-uri 'none'",
     "form-action 'none'",
   ].join('; ');
@@ -69,7 +75,7 @@ function createContentSecurityPolicy(script: string): string {
 
 /** Returns the editor page as one HTML document that contains its script and fonts and loads nothing. */
 export async function buildEditorPage(): Promise<string> {
-  const [script, fontFaceRules] = await Promise.all([bundleScript(), createFontFaceRules()]);
+  const [script, fontElements] = await Promise.all([bundleScript(), createFontElements()]);
   return `<!doctype html>
 <html>
 <head>
@@ -79,8 +85,8 @@ export async function buildEditorPage(): Promise<string> {
 <title>Document</title>
 <style>
 html,body{height:100%;margin:0;overflow:hidden;-webkit-text-size-adjust:none;text-size-adjust:none}
-${fontFaceRules}
 </style>
+${fontElements}
 </head>
 <body><script>${script}</script></body>
 </html>`;

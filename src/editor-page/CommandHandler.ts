@@ -3,6 +3,7 @@ import { EditorView } from '@codemirror/view';
 import { clamp } from 'es-toolkit';
 import type { DocumentCommand, EditorCommand } from '../editor-protocol/commands';
 import type { EditorConfiguration } from '../editor-protocol/configuration';
+import { addFont } from './appearance/addFont';
 import { setConfiguration } from './configuration';
 import { createEditorState, type DocumentOptions } from './createEditorState';
 import { insertTab } from './editing/indentation';
@@ -11,6 +12,7 @@ import { getPosition } from './events/positionEvents';
 import { postEvent } from './events/postEvent';
 import { handleFindCommand } from './find';
 import { postHeadings } from './headings';
+import { centerTextOffset } from './scrolling/linePosition';
 
 type ReloadCommand = Extract<DocumentCommand, { type: 'reloadDocument' }>;
 type ViewCommand = Exclude<EditorCommand, { type: 'configure' | 'loadDocument' | 'reloadDocument' }>;
@@ -76,6 +78,7 @@ export class CommandHandler {
 
   private applyConfiguration(configuration: EditorConfiguration): void {
     this.configuration = configuration;
+    addFont(configuration.fontFamily);
     document.body.style.backgroundColor = configuration.colors.background;
     this.view?.dispatch({ effects: setConfiguration.of(configuration) });
   }
@@ -86,6 +89,8 @@ export class CommandHandler {
     if (this.view) this.view.setState(state);
     else this.view = new EditorView({ state, parent: document.body });
     postEvent({ type: 'documentLoaded', loadId: options.loadId });
+    // Keeps the first layout from being spent on other text. ScrollController then sets the exact position.
+    centerTextOffset(this.view, clamp(options.position.scrollOffset, 0, state.doc.length));
   }
 
   private reloadDocument(command: ReloadCommand): void {

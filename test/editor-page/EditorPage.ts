@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { encodeCommand } from '../../src/editor-protocol/commandMessages';
 import type { EditorCommand, EditorPosition } from '../../src/editor-protocol/commands';
 import type { EditorConfiguration } from '../../src/editor-protocol/configuration';
 import type { EditorEvent } from '../../src/editor-protocol/events';
@@ -34,7 +35,10 @@ export class EditorPage {
 
   /** Resolves after the page has handled command. */
   async sendCommand(command: EditorCommand): Promise<void> {
-    await this.driver.evaluate((json) => window.host.sendCommand(JSON.parse(json)), JSON.stringify(command));
+    await this.driver.evaluate(
+      (messages) => messages.forEach(window.host.postMessage),
+      encodeCommand(command),
+    );
   }
 
   async configure(overrides: Partial<EditorConfiguration> = {}): Promise<void> {

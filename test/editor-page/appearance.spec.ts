@@ -34,7 +34,9 @@ test('is transparent until it is configured', async ({ editor }) => {
   ]);
 });
 
-test('contains the seven typefaces', async ({ editor }) => {
+test('loads each of the seven typefaces once', async ({ editor }) => {
+  for (const fontFamily of [...FONT_FAMILIES, ...FONT_FAMILIES]) await editor.configure({ fontFamily });
+
   const loadedFamilies = await editor.driver.evaluate(async () => {
     const faces = await Promise.all([...window.host.pageDocument.fonts].map((face) => face.load()));
     return faces.map((face) => face.family.replaceAll('"', ''));

@@ -1,3 +1,4 @@
+import { MAX_SEPARATE_CHANGE_COUNT } from '../../src/editor-page/find/planReplaceAll';
 import { findText, waitForFindResult } from './findHelpers';
 import { expect, test } from './fixtures';
 
@@ -62,6 +63,31 @@ test.describe('Replace All', () => {
 
     expect(await findText(editor, 'ebb')).toMatchObject({ matchCount: 1_000_000 });
   });
+
+  for (const [name, lineBreak, isRewritten] of [
+    ['rewrites line breaks that equal', '\r\n', true],
+    ['keeps line breaks that differ from', '\n', false],
+  ] as const) {
+    test(`${name} the one that the app writes`, async ({ editor }) => {
+      const text = 'tide\r\n'.repeat(MAX_SEPARATE_CHANGE_COUNT + 1);
+      const position = { cursorOffset: 0, scrollOffset: 0 };
+      await editor.configure();
+      await editor.sendCommand({
+        type: 'loadDocument',
+        loadId: 1,
+        text,
+        isReadOnly: false,
+        lineBreak,
+        position,
+      });
+      await findText(editor, 'tide');
+
+      await editor.sendCommand({ type: 'replaceAllMatches', replacement: 'ebb' });
+
+      const { changes } = await editor.waitForEvent('edit');
+      expect(changes.some((section) => Array.isArray(section) && section.length > 2)).toBe(isRewritten);
+    });
+  }
 
   test('refuses a result over the size limit', async ({ editor }) => {
     await editor.loadDocument('a\n'.repeat(30_000));

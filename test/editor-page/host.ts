@@ -9,6 +9,7 @@ export interface Host {
   events: EditorEvent[];
   loggedErrors: string[];
   sendCommand(command: EditorCommand): void;
+  postMessage(message: string): void;
 }
 
 declare global {
@@ -30,9 +31,9 @@ const HOST_HTML = `<!doctype html>
     get pageDocument() { return frame.contentDocument; },
     events: [],
     loggedErrors: [],
-    sendCommand(command) {
-      const { MessageEvent } = frame.contentWindow;
-      frame.contentWindow.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(command) }));
+    sendCommand: (command) => host.postMessage(JSON.stringify(command)),
+    postMessage(data) {
+      frame.contentWindow.dispatchEvent(new frame.contentWindow.MessageEvent('message', { data }));
     },
   };
 </script>`;

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { TEXT_PART_LENGTH } from '../../src/editor-protocol/commandMessages';
 import type { TextParts } from './EditorPage';
 import { expect, test } from './fixtures';
 import { expectCaretTop, GUIDE_TOP_PX, scrollManually } from './layout';
@@ -9,6 +10,16 @@ const TWO_MILLION_LINES: TextParts = [{ text: 'a line\n', repeatCount: 2_000_000
 function createLongLine(megabyteCount: number): TextParts {
   return [{ text: SENTENCE, repeatCount: Math.floor((megabyteCount * 1024 * 1024) / SENTENCE.length) }];
 }
+
+test('loads a text that arrives in parts', async ({ editor }) => {
+  const text = `${SENTENCE}🌊\n`.repeat(TEXT_PART_LENGTH / 32);
+  const position = { cursorOffset: 0, scrollOffset: 0 };
+  await editor.configure();
+
+  await editor.sendCommand({ type: 'loadDocument', loadId: 1, text, isReadOnly: false, position });
+
+  expect((await editor.getText()) === text).toBe(true);
+});
 
 test('lands on the guide after a far jump in 20 MB', async ({ editor }) => {
   await editor.loadDocument(PROSE_OF_20_MB);
@@ -43,6 +54,22 @@ test('ends on the guide after the font size changes in every frame in 20 MB', as
   await expectCaretTop(editor, GUIDE_TOP_PX);
   expect(await editor.getLastEvent('guideMarker')).toMatchObject({ marker: { isVisible: true } });
 });
+
+for (const { fromSizePx, toSizePx, cursorOffset } of [
+  { fromSizePx: 32, toSizePx: 8, cursorOffset: 15_000_005 },
+  { fromSizePx: 8, toSizePx: 32, cursorOffset: 15_000_005 },
+  { fromSizePx: 19, toSizePx: 32, cursorOffset: 100_000 },
+]) {
+  test(`stays on the guide when the font size jumps from ${fromSizePx} to ${toSizePx} in 20 MB`, async ({
+    editor,
+  }) => {
+    await editor.loadDocument(PROSE_OF_20_MB, { cursorOffset, configuration: { fontSizePx: fromSizePx } });
+
+    await editor.configure({ fontSizePx: toSizePx });
+
+    await expectCaretTop(editor, GUIDE_TOP_PX);
+  });
+}
 
 for (const megabyteCount of [0.05, 1, 5, 19]) {
   test(`keeps the caret on the guide after Return in a line of ${megabyteCount} MB`, async ({

@@ -1,9 +1,10 @@
 import { EditorSelection } from '@codemirror/state';
 import type { EditorView, PluginValue, ViewUpdate } from '@codemirror/view';
-import { getConfiguration } from '../configuration';
+import { getConfiguration, getLineHeightPx } from '../configuration';
 import { isFollowingCaret, setFollowingCaret } from './followingState';
 import { chooseCaretTopPx, getTextTopPx, type ScrollReason } from './geometry';
 import {
+  centerTextOffset,
   findFirstVisibleOffset,
   getCaret,
   getGeometry,
@@ -69,6 +70,11 @@ export class ScrollController implements PluginValue {
   }
 
   handleLayoutChange(): void {
+    const { view } = this;
+    // A new line height moves distant text to the scroll offset. Left alone, CodeMirror renders that
+    // text, and can reach its limit of layout passes before it returns to the anchor.
+    const hasNewLineHeight = view.defaultLineHeight !== getLineHeightPx(getConfiguration(view.state));
+    if (hasNewLineHeight && this.expectedScrollTop !== 0) centerTextOffset(view, this.anchor.cursor.head);
     this.pendingLayout ??= 'change';
     this.scheduleFrame();
   }

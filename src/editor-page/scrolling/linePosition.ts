@@ -42,6 +42,17 @@ export function scrollByPx(view: EditorView, distancePx: number): void {
   view.requestMeasure();
 }
 
+/** Renders the text around offset and scrolls it to about the center of the page. */
+export function centerTextOffset(view: EditorView, offset: number): void {
+  view.dispatch({ effects: EditorView.scrollIntoView(offset, { y: 'center' }) });
+  // In a very tall document, CodeMirror scales down the text that it does not render. It can then alternate
+  // forever between the text at the scroll offset and a target near it, so the search starts at the far end.
+  const isInUpperHalf = view.lineBlockAt(offset).top < view.contentHeight / 2;
+  view.scrollDOM.scrollTop = isInUpperHalf ? view.contentHeight : 0;
+  // Completes the layout, so that no scroll event reports the far end.
+  view.coordsAtPos(offset);
+}
+
 /** Scrolls at once, over any distance. */
 export function jumpToLinePosition(view: EditorView, { cursor, topPx }: LinePosition): void {
   view.dispatch({ effects: setReadingOffset.of(cursor.head) });
@@ -50,6 +61,6 @@ export function jumpToLinePosition(view: EditorView, { cursor, topPx }: LinePosi
     const distancePx = (measureLineTopPx(view, cursor) ?? Infinity) - topPx;
     if (Math.abs(distancePx) <= 0.5) return;
     if (Math.abs(distancePx) <= window.innerHeight) scrollByPx(view, distancePx);
-    else view.dispatch({ effects: EditorView.scrollIntoView(cursor, { y: 'center' }) });
+    else centerTextOffset(view, cursor.head);
   }
 }
