@@ -53,6 +53,18 @@ test('Save As continues in the new file after a save error', async ({ app, files
   await expect(app.page.getByRole('heading', { name: 'copy.txt' })).toBeAttached();
 });
 
+test('Locate saves the unsaved text to a file that was moved while open', async ({ app, files }) => {
+  await app.openText('text');
+  files.deleteFile('draft.txt');
+  files.writeFile('moved.txt', 'text');
+  await app.page.keyboard.insertText('more ');
+
+  await app.pressButton('Locate…');
+  await app.pickFile('moved.txt');
+
+  await files.expectText('moved.txt', 'more text');
+});
+
 test('Keep mine replaces the other app’s text', async ({ app, files }) => {
   await causeConflict(app, files);
 

@@ -42,7 +42,11 @@ function VersionPreview({ session, snapshot }: VersionPreviewProps): ReactNode {
   });
 
   function reportFailure(title: string): Promise<void> {
-    return showMessage(navigation, title, 'The app couldn’t use its own storage. Your file wasn’t changed.');
+    return showMessage(
+      navigation,
+      title,
+      'Your file wasn’t changed. Try again, and check that the device has free space.',
+    );
   }
 
   async function loadText(): Promise<void> {
@@ -64,7 +68,10 @@ function VersionPreview({ session, snapshot }: VersionPreviewProps): ReactNode {
     setIsRestoring(true);
     try {
       await session.restoreSnapshot(snapshot.id);
-      navigation.dispatch(StackActions.popTo('Editor'));
+      // During a slow save, the user may have left, or a dialog may have opened.
+      if (navigation.getCurrentRoute()?.name === 'VersionPreview') {
+        navigation.dispatch(StackActions.popTo('Editor'));
+      }
     } catch {
       setIsRestoring(false);
       await reportFailure('Couldn’t restore this version');

@@ -117,6 +117,26 @@ describe('Find', () => {
   });
 });
 
+describe('closing a sheet', () => {
+  async function openAndCloseSheet(app) {
+    await pressButton('Appearance');
+    await pressButton('Done');
+    return app.editor.commands.map((command) => command.type).findLast((type) => /^(focus|blur)/.test(type));
+  }
+
+  test('returns the focus to the page', async () => {
+    expect(await openAndCloseSheet(await renderEditor())).toBe('focusEditor');
+  });
+
+  test('leaves a keyboard hidden that the user had hidden', async () => {
+    const app = await renderEditor();
+    await app.setKeyboardOverlap(300);
+    await app.setKeyboardOverlap(0);
+
+    expect(await openAndCloseSheet(app)).toBe('blurEditor');
+  });
+});
+
 test('a held caret button repeats until it is released', async () => {
   const app = await renderEditor();
   await app.setKeyboardOverlap(300);

@@ -81,6 +81,17 @@ test('a dismissed conflict leaves the file unchanged and a banner to choose from
   expect(app.readFile()).toBe('theirs');
 });
 
+test('the conflict question promises no version while the database is failing', async () => {
+  const app = await renderApp({ openDatabase: () => Promise.reject(new Error('SQLITE_CANTOPEN')) });
+  await app.openFile();
+  fs.writeFileSync(app.filePath, 'theirs');
+  await app.typeText('mine');
+
+  await app.pressShortcut('save');
+
+  expect(await screen.findByText(/only a copy keeps both versions/)).toBeOnTheScreen();
+});
+
 test('a file without write access offers Save As', async () => {
   const app = await renderApp();
   fs.chmodSync(app.filePath, 0o444);

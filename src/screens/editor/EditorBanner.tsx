@@ -8,18 +8,18 @@ import type { OpenSessionState } from '../../document/sessionState';
 import { Banner, type BannerProps } from '../../ui/Banner';
 import { Box } from '../../ui/Box';
 import { Column } from '../../ui/Column';
-import { useEnvironment } from '../shared/environment';
+import { type Environment, useEnvironment } from '../shared/environment';
 import { WRITE_ERROR_CAUSES } from '../shared/errorMessages';
-import type { RootNavigation } from '../shared/routes';
+import { locateDocument } from '../shared/openingActions';
 import { saveDocumentAs } from '../shared/savingActions';
 import { askAboutConflict, CONFLICT_TITLE } from './askAboutConflict';
 
 function describeBanner(
   state: OpenSessionState,
   session: DocumentSession,
-  navigation: RootNavigation,
+  environment: Environment,
 ): BannerProps | null {
-  const saveAsAction = { label: 'Save As…', onPress: () => saveDocumentAs(navigation, session) };
+  const saveAsAction = { label: 'Save As…', onPress: () => saveDocumentAs(environment.navigation, session) };
 
   if (state.saveState.status === 'conflict') {
     return {
@@ -27,10 +27,13 @@ function describeBanner(
       icon: CircleAlert,
       title: CONFLICT_TITLE,
       message: 'Saving is paused until you choose which version to keep.',
-      actions: [{ label: 'Choose…', onPress: () => askAboutConflict(navigation, session) }],
+      actions: [{ label: 'Choose…', onPress: () => askAboutConflict(environment, session) }],
     };
   }
   if (state.saveState.status === 'error') {
+    const { errorCode } = state.saveState;
+    const isUnreachable = errorCode === 'notFound' || errorCode === 'permissionDenied';
+    const locateAction = { label: 'Locate…', onPress: () => locateDocument(environment, state.reference) };
     const recoveryNote = state.isRecoverable
       ? 'Your writing is safe in the app.'
       : 'The app couldn’t keep a recovery copy either, so save before you leave.';
@@ -38,8 +41,12 @@ function describeBanner(
       tone: 'danger',
       icon: CircleAlert,
       title: 'Couldn’t save — retry or Save As',
-      message: `${WRITE_ERROR_CAUSES[state.saveState.errorCode]} ${recoveryNote}`,
-      actions: [{ label: 'Retry', onPress: () => session.saveDocument() }, saveAsAction],
+      message: `${WRITE_ERROR_CAUSES[errorCode]} ${recoveryNote}`,
+      actions: [
+        { label: 'Retry', onPress: () => session.saveDocument() },
+        saveAsAction,
+        ...(isUnreachable ? [locateAction] : []),
+      ],
     };
   }
   if (state.readOnlyReason === 'notUtf8') {
@@ -63,15 +70,15 @@ function describeBanner(
 }
 
 export function EditorBanner({ session }: { session: DocumentSession }): ReactNode {
-  const { navigation } = useEnvironment();
+  const environment = useEnvironment();
   const state = useStore(session.store);
   const hasConflict = state.phase === 'open' && state.saveState.status === 'conflict';
 
   useEffect(() => {
-    if (hasConflict) void askAboutConflict(navigation, session);
-  }, [hasConflict, navigation, session]);
+    if (hasConflict) void askAboutConflict(environment, session);
+  }, [hasConflict, environment, session]);
 
-  const banner = state.phase === 'open' && describeBanner(state, session, navigation);
+  const banner = state.phase === 'open' && describeBanner(state, session, environment);
   if (!banner) return null;
   return (
     <Box backgroundColor="chrome">

@@ -9,12 +9,15 @@ import { formatCount } from '../shared/formatting';
 import { useEditorEvents } from '../shared/useEditorEvents';
 
 const DISPLAY_DURATION_MS = 4000;
+const STORAGE_FAILURE_MESSAGE = 'The app can’t keep recovery copies or versions right now.';
 
 /** Reports the outcomes that need no answer. */
 export function Toast(): ReactNode {
   const { editorBridge, storage } = useEnvironment();
   // An object, so that the same message restarts the timer.
-  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const [toast, setToast] = useState<{ message: string } | null>(
+    () => storage.statusStore.getState().failure && { message: STORAGE_FAILURE_MESSAGE },
+  );
   useAnnouncement(toast?.message ?? null);
 
   useEditorEvents(editorBridge, (event) => {
@@ -29,7 +32,7 @@ export function Toast(): ReactNode {
     () =>
       storage.statusStore.subscribe(({ failure }, previousState) => {
         if (failure && !previousState.failure) {
-          setToast({ message: 'The app can’t keep recovery copies or versions right now.' });
+          setToast({ message: STORAGE_FAILURE_MESSAGE });
         }
       }),
     [storage],

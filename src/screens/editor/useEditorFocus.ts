@@ -7,15 +7,17 @@ import { useEditorEvents } from '../shared/useEditorEvents';
 import type { FindController } from './find/FindController';
 
 /**
- * Focuses the page when the document opens. A sheet or dialog hides the keyboard and Find, and closing it
- * brings the keyboard back.
+ * Focuses the page when the document opens. A sheet or dialog takes the focus and closes Find. The page gets
+ * the focus back afterwards, unless the user had hidden the on-screen keyboard.
  */
 export function useEditorFocus(find: FindController, isKeyboardShown: boolean): void {
   const environment = useEnvironment();
   const { editorBridge } = environment;
   const isOnTop = useIsFocused();
   const hasLoadedRef = useRef(false);
-  const wasKeyboardShownRef = useRef(false);
+  // Stays false with a hardware keyboard.
+  const hasShownKeyboardRef = useRef(false);
+  const shouldRestoreFocusRef = useRef(false);
 
   useEditorEvents(editorBridge, (event) => {
     if (event.type !== 'documentLoaded' || hasLoadedRef.current) return;
@@ -23,15 +25,19 @@ export function useEditorFocus(find: FindController, isKeyboardShown: boolean): 
     if (isOnTop) focusEditor(environment);
   });
 
+  useEffect(() => {
+    hasShownKeyboardRef.current ||= isKeyboardShown;
+  }, [isKeyboardShown]);
+
   const releaseFocus = useEffectEvent(() => {
-    wasKeyboardShownRef.current = isKeyboardShown;
+    shouldRestoreFocusRef.current = isKeyboardShown || !hasShownKeyboardRef.current;
     find.closeFind();
     editorBridge.sendCommand({ type: 'blurEditor' });
     Keyboard.dismiss();
   });
 
   const restoreFocus = useEffectEvent(() => {
-    if (wasKeyboardShownRef.current && !find.store.getState().isOpen) focusEditor(environment);
+    if (shouldRestoreFocusRef.current && !find.store.getState().isOpen) focusEditor(environment);
   });
 
   useEffect(() => (isOnTop ? restoreFocus() : releaseFocus()), [isOnTop]);

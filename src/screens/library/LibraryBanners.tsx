@@ -8,7 +8,7 @@ import { Box } from '../../ui/Box';
 import { type Environment, useEnvironment } from '../shared/environment';
 import { formatRelativeTime } from '../shared/formatting';
 import { openDocument } from '../shared/openingActions';
-import { showDialog } from '../shared/showDialog';
+import { showDialog, showMessage } from '../shared/showDialog';
 
 const STORAGE_FAILURE_TITLES = {
   open: 'The app couldn’t open its own storage',
@@ -25,7 +25,17 @@ async function confirmDismissal(
     actions: [{ choice: 'dismiss', label: 'Dismiss', variant: 'destructive' }],
     dismissLabel: 'Keep it',
   });
-  if (choice === 'dismiss') await workspace.dismissRecoveredText(reference);
+  if (choice !== 'dismiss') return;
+
+  await workspace.dismissRecoveredText(reference);
+  const { recoveredDocuments } = workspace.store.getState();
+  if (recoveredDocuments.some((document) => document.reference.documentKey === reference.documentKey)) {
+    await showMessage(
+      navigation,
+      'Couldn’t dismiss it',
+      'The app couldn’t store it as a version, so it stays here.',
+    );
+  }
 }
 
 export function LibraryBanners(): ReactNode {

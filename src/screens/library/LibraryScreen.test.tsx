@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../../test/screens/renderApp';
 
 async function renderRecentRow() {
@@ -44,6 +44,16 @@ test('an offline file opens with "Try again" once it is available', async () => 
   await pressButton('Try again');
 
   expect(app.editor.page.text).toBe('cloud text');
+});
+
+test('a newly picked file opens with "Try again" after a read error', async () => {
+  const app = await pickFileWithFault({ code: 'ioError' });
+  await screen.findByText('Couldn’t open this file');
+  app.documentAccess.setFault('read', null);
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(app.editor.page.text).toBe('cloud text'));
 });
 
 test('a slow load can be cancelled', async () => {

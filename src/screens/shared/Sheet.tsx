@@ -6,6 +6,7 @@ import { Column } from '../../ui/Column';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
+import { useInitialFocus } from '../../ui/useInitialFocus';
 import { useAndroidBack } from './useAndroidBack';
 
 interface SheetProps {
@@ -18,6 +19,7 @@ interface SheetProps {
 
 export function Sheet({ title, onBack, children }: SheetProps): ReactNode {
   const navigation = useNavigation();
+  const titleRef = useInitialFocus();
   useAndroidBack(onBack);
 
   return (
@@ -26,9 +28,11 @@ export function Sheet({ title, onBack, children }: SheetProps): ReactNode {
         <Box width={36} height={5} alignSelf="center" borderRadius="round" backgroundColor="separator" />
         <Column flexDirection="row" alignItems="center" paddingLeft={onBack ? 'xxs' : 'l'} paddingRight="s">
           {onBack && <IconButton label="Back" icon={ChevronLeft} color="accent" onPress={onBack} />}
-          <Text role="heading" variant="heading" numberOfLines={2} flex={1}>
-            {title}
-          </Text>
+          <Box ref={titleRef} accessible role="heading" tabIndex={-1} flex={1}>
+            <Text variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          </Box>
           <TextButton label="Done" variant="heading" onPress={navigation.goBack} />
         </Column>
       </Box>

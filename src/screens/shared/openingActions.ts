@@ -30,23 +30,29 @@ export async function openNewDocument(environment: Environment): Promise<void> {
   if (reference) await openDocument(environment, reference);
 }
 
-export async function applyLoadFailureChoice(
+/** Opens the file that the user picks, with the recent, versions and unsaved text of missingReference. */
+export async function locateDocument(
+  environment: Environment,
+  missingReference: DocumentReference,
+): Promise<void> {
+  const reference = await pickDocument(environment);
+  if (reference) {
+    await presentSession(environment, environment.workspace.relocateDocument(missingReference, reference));
+  }
+}
+
+export function applyLoadFailureChoice(
   environment: Environment,
   reference: DocumentReference,
   choice: LoadFailureChoice,
 ): Promise<void> {
-  const { workspace } = environment;
   switch (choice) {
     case 'remove':
-      return workspace.removeRecent(reference.documentKey);
+      return environment.workspace.removeRecent(reference.documentKey);
     case 'retry':
       return openDocument(environment, reference);
-    case 'locate': {
-      const locatedReference = await pickDocument(environment);
-      if (locatedReference) {
-        await presentSession(environment, workspace.relocateDocument(reference, locatedReference));
-      }
-    }
+    case 'locate':
+      return locateDocument(environment, reference);
   }
 }
 
@@ -74,7 +80,6 @@ async function presentSession(environment: Environment, session: DocumentSession
     return;
   }
 
-  void workspace.closeDocument();
   const { title, message, actions } = describeLoadFailure(state.errorCode, state.reference);
   const choice = await showDialog(navigation, {
     title,
@@ -83,6 +88,8 @@ async function presentSession(environment: Environment, session: DocumentSession
     dismissLabel: actions.length > 0 ? 'Cancel' : 'OK',
   });
   if (choice) await applyLoadFailureChoice(environment, state.reference, choice);
+  // Closing releases the bookmark of a file that is not a recent, and a retry still needs it.
+  if (workspace.store.getState().session === session) await workspace.closeDocument();
 }
 
 /** Leaves only the Library and the Editor in the stack, reusing their routes. */
