@@ -18,7 +18,10 @@ function acquireStorageLock(): Promise<void> {
 async function openDatabase(): Promise<Database> {
   const [sqlite] = await Promise.all([initializeSqlite(), acquireStorageLock()]);
   const pool = await sqlite.installOpfsSAHPoolVfs({});
-  return wrapSqliteDatabase(new pool.OpfsSAHPoolDb('/focused-writing.sqlite'));
+  const connection = new pool.OpfsSAHPoolDb('/focused-writing.sqlite');
+  // Each page is one slow call to the browser's storage, so large pages store a large text faster.
+  connection.exec('PRAGMA page_size = 65536');
+  return wrapSqliteDatabase(connection);
 }
 
 const databasePromise = openDatabase();

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION, useColors } from './theme';
 
@@ -13,12 +13,16 @@ interface OverlayProps {
 export function Overlay({ onDismiss, children }: OverlayProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // An entering animation would hide the children at first, when they have to take the focus.
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, TRANSITION)), [opacity]);
+
   return (
     <Animated.View
-      entering={FadeIn.duration(TRANSITION.duration)}
       onAccessibilityEscape={onDismiss}
       style={{
         flex: 1,
+        opacity,
         paddingTop: insets.top,
         paddingRight: insets.right,
         paddingBottom: insets.bottom,

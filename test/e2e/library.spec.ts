@@ -31,6 +31,15 @@ test('check 12: a deleted recent is reported and can be removed', async ({ app, 
   await expect(app.getText('No recent documents.')).toBeVisible();
 });
 
+test('a dialog takes the focus', async ({ app }) => {
+  await app.openText('text');
+  await app.pressButton('Back');
+
+  await app.getButton(/^draft/).click({ delay: 1500 });
+
+  await expect(app.page.getByRole('alertdialog').getByRole('heading')).toBeFocused();
+});
+
 test('Locate opens the file that replaces a missing recent', async ({ app, files }) => {
   await app.openText('text');
   await app.pressButton('Back');
