@@ -2,7 +2,7 @@ import type { Text } from '@codemirror/state';
 import type { Match, SearchPattern } from './SearchPattern';
 
 /** In UTF-16 code units. Bounds the memory of a scan and the time between two of its yields. */
-export const CHUNK_LENGTH = 64 * 1024;
+export const CHUNK_LENGTH = 16 * 1024;
 
 /** Yields the non-overlapping matches of doc in order, as one array for each chunk of text. */
 export function* scanMatches(doc: Text, pattern: SearchPattern): Generator<Match[], void, void> {
