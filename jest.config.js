@@ -10,7 +10,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   maxWorkers: 2,
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test also transforms the modules that React Native loads lazily.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'logic',
