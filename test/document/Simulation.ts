@@ -160,7 +160,7 @@ export class Simulation {
     expect(state.saveState.status).not.toBe('conflict');
     if (state.saveState.status === 'clean' && !this.editor.isPaused && this.device.remainingCallCount >= 0) {
       const fileText = this.device.readFile(state.reference.displayName);
-      expect(fileText.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n')).toBe(this.editor.page.text);
+      expect(fileText.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n')).toBe(this.editor.page.text);
     }
   }
 
